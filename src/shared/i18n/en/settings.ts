@@ -1,0 +1,3 @@
+export const settings = {
+  disclaimer: { accept: 'I understand' },
+} as const;

@@ -1,0 +1,4 @@
+export type AppealRoutes = {
+  AppealDetail: { appealId: string };
+  MarkSubmitted: { appealId: string };
+};

@@ -1,0 +1,3 @@
+export type CostRoutes = {
+  PaymentEditor: { paymentId?: string; prescriptionId?: string } | undefined;
+};

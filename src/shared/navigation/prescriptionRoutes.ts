@@ -1,0 +1,5 @@
+export type PrescriptionRoutes = {
+  PrescriptionEditor: { prescriptionId?: string } | undefined;
+  Plans: undefined;
+  PlanEditor: { planId?: string } | undefined;
+};

@@ -1,0 +1,35 @@
+import { Text, type TextProps } from 'react-native';
+import type { Tone } from '../theme/colors';
+import { typography } from '../theme/metrics';
+import { useColors } from '../theme/useTheme';
+
+export type TextColor = Tone | 'text' | 'onFill';
+
+type AppTextProps = TextProps & {
+  variant?: keyof typeof typography;
+  /** `neutral` is the secondary text color. */
+  color?: TextColor;
+  isCentered?: boolean;
+};
+
+export const AppText = ({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps) => {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+};

@@ -1,0 +1,26 @@
+import { type DimensionValue } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { radius } from '../theme/metrics';
+import { useColors } from '../theme/useTheme';
+
+const pulse = {
+  animationName: { '50%': { opacity: 0.55 } },
+  animationDuration: 1400,
+  animationIterationCount: 'infinite',
+} as const;
+
+type SkeletonProps = { height: number; width?: DimensionValue };
+
+/** A pulsing placeholder for content that is loading. */
+export const Skeleton = ({ height, width = '100%' }: SkeletonProps) => {
+  const backgroundColor = useColors().track;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Animated.View
+      style={[
+        { height, width, backgroundColor, borderRadius: radius.card },
+        !isMotionReduced && pulse,
+      ]}
+    />
+  );
+};

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import type { Action } from './action';
+import { AppText, type TextColor } from './AppText';
+import { Touchable } from './Touchable';
+
+type TextButtonProps = Action & { color?: TextColor };
+
+export const TextButton = ({ label, onPress, color = 'accent' }: TextButtonProps) => (
+  <Touchable onPress={() => onPress()} style={styles.button}>
+    <AppText variant="link" color={color}>
+      {label}
+    </AppText>
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', flexShrink: 1 },
+});

@@ -1,0 +1,81 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import DateTimePicker from 'react-native-ui-datepicker';
+import { type CalendarDate, toCalendarDate, toLocalInstant } from '../../calendarDate';
+import { radius, size, typography } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
+import { Icon } from '../Icon';
+import { Sheet } from '../overlay/Sheet';
+
+type CalendarSheetProps = {
+  title: string;
+  date: CalendarDate | null;
+  minDate: CalendarDate;
+  maxDate: CalendarDate;
+  onSelect: (date: CalendarDate) => void;
+  onClose: () => void;
+};
+
+const components = {
+  IconPrev: <Icon icon={ChevronLeft} color="accent" />,
+  IconNext: <Icon icon={ChevronRight} color="accent" />,
+};
+
+export const CalendarSheet = ({
+  title,
+  date,
+  minDate,
+  maxDate,
+  onSelect,
+  onClose,
+}: CalendarSheetProps) => (
+  <Sheet title={title} onClose={onClose}>
+    <DateTimePicker
+      mode="single"
+      date={date ? toLocalInstant(date) : undefined}
+      minDate={toLocalInstant(minDate)}
+      maxDate={toLocalInstant(maxDate)}
+      onChange={selection => onSelect(toCalendarDate(new Date(Number(selection.date))))}
+      containerHeight={320}
+      components={components}
+      styles={usePickerStyles()}
+    />
+  </Sheet>
+);
+
+const usePickerStyles = createThemedStyles(colors => {
+  const target = {
+    minHeight: size.touchTarget,
+    minWidth: size.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  } as const;
+  const cell = { borderRadius: radius.tile };
+  const label = { ...typography.body, color: colors.text };
+  const selectorLabel = { ...typography.value, color: colors.text };
+  const selectedCell = { backgroundColor: colors.accentFill };
+  const selectedLabel = { color: colors.onFill };
+  return {
+    button_prev: target,
+    button_next: target,
+    month_selector: target,
+    year_selector: target,
+    month_selector_label: selectorLabel,
+    year_selector_label: selectorLabel,
+    weekday_label: { ...typography.caption, color: colors.neutral },
+    day: cell,
+    month: cell,
+    year: cell,
+    day_label: label,
+    month_label: label,
+    year_label: label,
+    today: { backgroundColor: colors.tints.accent },
+    disabled: { opacity: 0.35 },
+    selected: selectedCell,
+    selected_month: selectedCell,
+    selected_year: selectedCell,
+    selected_label: selectedLabel,
+    selected_month_label: selectedLabel,
+    selected_year_label: selectedLabel,
+  };
+});

@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+
+const DELAY_MS = 300;
+
+/** True once `flag` has stayed true for 300 ms, so that short waits show no progress indicator. */
+export const useDelayedFlag = (flag: boolean): boolean => {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    if (!flag) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setHasElapsed(true), DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setHasElapsed(false);
+    };
+  }, [flag]);
+  return flag && hasElapsed;
+};
