@@ -1,0 +1,38 @@
+import { useReducedMotion } from 'react-native-reanimated';
+import { useAppSelector } from '../../features/store/hooks';
+import { selectSettings } from '../../features/store/selectors';
+import { WelcomeScreen } from '../../screens/settings/WelcomeScreen';
+import { appealScreens } from './appealScreens';
+import { costScreens } from './costScreens';
+import { deadlineScreens } from './deadlineScreens';
+import { letterScreens } from './letterScreens';
+import { prescriptionScreens } from './prescriptionScreens';
+import { RootStack } from './RootStack';
+import { settingsScreens } from './settingsScreens';
+import { TabNavigator } from './TabNavigator';
+import { wizardScreens } from './wizardScreens';
+
+export const RootNavigator = () => {
+  const hasAcceptedDisclaimer = useAppSelector(
+    state => selectSettings(state).disclaimerAcceptedAt !== null,
+  );
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <RootStack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {hasAcceptedDisclaimer ? (
+        <>
+          <RootStack.Screen name="Tabs" component={TabNavigator} />
+          {prescriptionScreens}
+          {costScreens}
+          {appealScreens}
+          {wizardScreens}
+          {letterScreens}
+          {deadlineScreens}
+          {settingsScreens}
+        </>
+      ) : (
+        <RootStack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+    </RootStack.Navigator>
+  );
+};

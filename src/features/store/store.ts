@@ -1,0 +1,49 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import pLimit, { type LimitFunction } from 'p-limit';
+import type { Services } from '../../shared/services/services';
+import { recordsReducer } from './recordsReducer';
+import { sessionSlice } from './sessionSlice';
+
+const rootReducer = combineReducers({
+  records: recordsReducer,
+  session: sessionSlice.reducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+type ThunkExtra = Services & {
+  /** Runs database writes one at a time, in call order. */
+  enqueueWrite: LimitFunction;
+};
+
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;
+
+export const createAppStore = (services: Services) => {
+  const extraArgument: ThunkExtra = { ...services, enqueueWrite: pLimit(1) };
+  const listenerMiddleware = createListenerMiddleware({ extra: extraArgument });
+  return configureStore({
+    reducer: rootReducer,
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        // Both development checks traverse every row on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listenerMiddleware.middleware),
+  });
+};
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type AppDispatch = AppStore['dispatch'];

@@ -1,0 +1,9 @@
+import { t } from '../../shared/i18n/translate';
+import { Screen } from '../../shared/ui/screen/Screen';
+import { TabHeader } from '../../shared/ui/screen/TabHeader';
+
+export const HomeScreen = () => (
+  <Screen>
+    <TabHeader title={t('common.tabs.home')} />
+  </Screen>
+);
