@@ -1,0 +1,30 @@
+import './preview/setReactNativeVersion';
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/app/App';
+import { createPreviewServices } from './preview/createPreviewServices';
+import { readPreviewOptions, removeScenarioParameter } from './preview/previewOptions';
+import { simulateFontScale } from './preview/simulateFontScale';
+import { StatusBarMock } from './preview/StatusBarMock';
+import { Workbench } from './preview/Workbench';
+
+const MIN_WORKBENCH_WIDTH = 900;
+
+const options = readPreviewOptions();
+const root = createRoot(document.getElementById('root') as HTMLElement);
+
+if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
+  root.render(<Workbench initialQuery={location.search} />);
+} else {
+  const services = await createPreviewServices(options);
+  window.previewServices = services;
+  simulateFontScale(options.fontScale);
+  document.body.classList.toggle('with-insets', options.hasInsets);
+  performance.mark('app-mount');
+  root.render(
+    <>
+      <App services={services} />
+      {options.hasInsets && <StatusBarMock />}
+    </>,
+  );
+}
+removeScenarioParameter();

@@ -1,0 +1,7 @@
+/** Marks the safe-area insets that `with-insets` adds: a camera island and a home indicator. */
+export const StatusBarMock = () => (
+  <>
+    <div className="camera-island" />
+    <div className="home-indicator" />
+  </>
+);

@@ -1,0 +1,3 @@
+import type { ScreenState } from './screenState';
+
+export const homeStates: ScreenState[] = [{ name: 'home-typical' }];
