@@ -1,0 +1,22 @@
+import { type CalendarMonth, getCalendarMonth, getCalendarYear } from '../../shared/calendarDate';
+import { compareStrings, groupItems } from '../../shared/collections';
+import type { Payment } from './payment';
+
+export const sumAmountCents = (payments: readonly Payment[] = []): number =>
+  payments.reduce((totalCents, payment) => totalCents + payment.amountCents, 0);
+
+/** Orders by `fillDate`, and by time of entry within one day. */
+export const compareOldestFirst = (left: Payment, right: Payment): number =>
+  compareStrings(left.fillDate, right.fillDate) || compareStrings(left.createdAt, right.createdAt);
+
+export const sortOldestFirst = (payments: readonly Payment[] = []): Payment[] =>
+  [...payments].sort(compareOldestFirst);
+
+export const groupByMonth = (payments: readonly Payment[]): Map<CalendarMonth, Payment[]> =>
+  groupItems(payments, payment => getCalendarMonth(payment.fillDate));
+
+export const groupByYear = (payments: readonly Payment[]): Map<number, Payment[]> =>
+  groupItems(payments, payment => getCalendarYear(payment.fillDate));
+
+export const groupByPrescription = (payments: readonly Payment[] = []): Map<string, Payment[]> =>
+  groupItems(payments, payment => payment.prescriptionId);
