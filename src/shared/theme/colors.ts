@@ -18,6 +18,7 @@ const lightColors = {
   successFill: '#4A7400',
   chartBar: '#B7D9F8',
   glow: '#FAC0FF',
+  paper: '#FFFFFF',
 
   text: '#1D1A49',
   onFill: '#FFFFFF',
@@ -71,6 +72,7 @@ const darkColors: Colors = {
   shadow: 'rgba(0, 0, 0, 0.45)',
   chartBar: '#31518A',
   glow: '#9A6BD8',
+  paper: '#DAD8F2',
 
   text: '#F3F2FC',
   accent: '#74BBFF',
