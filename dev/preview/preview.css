@@ -138,3 +138,8 @@ body {
 .share button {
   background: #deecfb;
 }
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -1,15 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { type CalendarDate, MAX_RECORD_DATE, MIN_RECORD_DATE } from '../../calendarDate';
 import { formatDateInput, getDateInputPattern, parseDateInput } from '../../dateInput';
 import { t } from '../../i18n/translate';
 import { IconButton } from '../IconButton';
+import { CalendarSheet } from './CalendarSheet';
 import { inputPresets } from './inputPresets';
 import { TextField, type TextFieldProps } from './TextField';
-
-const CalendarSheet = lazy(async () => ({
-  default: (await import('./CalendarSheet')).CalendarSheet,
-}));
 
 export type DateFieldProps = TextFieldProps & {
   value: string;
@@ -48,19 +45,17 @@ export const DateField = ({
         }
       />
       {isCalendarOpen && (
-        <Suspense>
-          <CalendarSheet
-            title={label}
-            date={isInRange ? parsedValue.date : null}
-            minDate={minDate}
-            maxDate={maxDate}
-            onSelect={date => {
-              onChangeText(formatDateInput(date, locale));
-              setIsCalendarOpen(false);
-            }}
-            onClose={() => setIsCalendarOpen(false)}
-          />
-        </Suspense>
+        <CalendarSheet
+          title={label}
+          date={isInRange ? parsedValue.date : null}
+          minDate={minDate}
+          maxDate={maxDate}
+          onSelect={date => {
+            onChangeText(formatDateInput(date, locale));
+            setIsCalendarOpen(false);
+          }}
+          onClose={() => setIsCalendarOpen(false)}
+        />
       )}
     </>
   );
