@@ -1,1 +1,42 @@
-export const letters = {} as const;
+import { letterQuestions } from './letterQuestions';
+
+export const letters = {
+  questions: letterQuestions,
+  requiredAnswers: {
+    drug: 'Drug name',
+    insurer: 'Insurer',
+    memberId: 'Member ID',
+    denialReasonText: 'The reason on your notice',
+    diagnosis: 'Diagnosis',
+    priorTreatments: 'Prior treatments',
+    prescriberSupport: 'Prescriber support',
+    patientName: 'Patient’s name',
+    representativeName: 'Caregiver’s name',
+    contact: 'A phone number, email or address',
+  },
+  enclosures: {
+    denialNotice: 'Copy of the denial decision',
+    earlierAppeal: 'Copy of the earlier appeal and its decision',
+    prescriberLetter: 'Prescriber’s letter of medical necessity',
+    visitNotes: 'Visit notes',
+    labResults: 'Lab results',
+    pharmacyHistory: 'Pharmacy fill history',
+    sideEffectNotes: 'Notes on side effects',
+    alternativesStatement: 'Prescriber’s statement on each listed drug',
+    planPage: 'Plan booklet page with the exclusion',
+    diagnosisRecord: 'Record of the diagnosis',
+    progressRecord: 'Dated weights or lab results',
+    earlierApproval: 'Earlier approval letter',
+    enrollmentProof: 'Proof of program enrollment',
+    prescription: 'Copy of the prescription',
+    doseHistory: 'Dose history',
+    requestedInformation: 'The information the plan asked for',
+    proofOfSending: 'Proof of what was sent before',
+    sleepStudy: 'Sleep study report',
+    heartRecords: 'Heart health records',
+    representativeForm: 'Plan’s form naming a representative',
+  },
+  checklist: {
+    tricareRequirement: 'TRICARE requires this with every appeal.',
+  },
+} as const;
