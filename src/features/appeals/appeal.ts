@@ -94,3 +94,8 @@ export const isAppealOpen = ({ status }: Appeal): boolean =>
 
 export const isAppealUnsent = ({ status }: Appeal): boolean =>
   status === 'draft' || status === 'ready';
+
+export type Submission = Pick<Appeal, keyof typeof submissionEntries>;
+
+/** Returns the submission fields of the level that the appeal has reached. */
+export const getCurrentSubmission = (appeal: Appeal): Submission => appeal.escalation ?? appeal;

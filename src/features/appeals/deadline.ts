@@ -1,6 +1,6 @@
-import { addCalendarDays, type CalendarDate } from '../../shared/calendarDate';
+import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../../shared/calendarDate';
 import type { PlanType } from '../plans/plan';
-import type { Appeal } from './appeal';
+import type { Appeal, AppealLevel } from './appeal';
 
 export const MIN_WINDOW_DAYS = 1;
 export const MAX_WINDOW_DAYS = 365;
@@ -43,4 +43,38 @@ export const getFilingDeadline = ({
     return deadline;
   }
   return status === 'escalated' && escalation?.submittedAt === null ? escalation.deadline : null;
+};
+
+export const isDeadlinePassed = (appeal: Appeal, today: CalendarDate): boolean => {
+  const deadline = getFilingDeadline(appeal);
+  return deadline !== null && deadline < today;
+};
+
+type Period = { days: number } | { months: number };
+
+// Part D's second appeal is its independent review, so users may choose either name for it.
+const nextLevelWindows: Partial<Record<PlanType, Partial<Record<AppealLevel, Period>>>> = {
+  employer: { external_review: { months: 4 } },
+  marketplace: { external_review: { months: 4 } },
+  medicare_part_d: { second_appeal: { days: 65 }, external_review: { days: 65 } },
+  medicaid_managed_care: { hearing: { days: 90 } },
+  fehb: { external_review: { days: 90 } },
+};
+
+/**
+ * Returns a filing date for `level` that is never later than the regulatory one, counted from the
+ * plan's decision on the earlier appeal. Null means that only the notice can tell.
+ */
+export const calculateNextLevelDeadline = (
+  planType: PlanType,
+  level: AppealLevel,
+  decisionDate: CalendarDate,
+): CalendarDate | null => {
+  const period = nextLevelWindows[planType]?.[level];
+  if (!period) {
+    return null;
+  }
+  return 'days' in period
+    ? addCalendarDays(decisionDate, period.days)
+    : addCalendarMonths(decisionDate, period.months);
 };

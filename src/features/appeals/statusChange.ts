@@ -1,18 +1,32 @@
 import * as v from 'valibot';
 import { idColumn, paragraphColumn, timestampColumn } from '../../shared/validation/columnSchemas';
+import { prescriptionSchema } from '../prescriptions/prescription';
 import { APPEAL_STATUSES, appealSchema } from './appeal';
 
-/** The values that a status change overwrote, which undoing it restores. */
-const undoStateSchema = v.object({
-  appeal: v.pick(appealSchema, [
+/** The columns besides `status` that a move may write. */
+const moveFieldsSchema = v.partial(
+  v.pick(appealSchema, [
     'level',
+    'snoozedUntil',
     'submittedAt',
     'submitMethod',
     'confirmationNumber',
     'decisionDate',
     'escalation',
   ]),
+);
+export type MoveFields = v.InferOutput<typeof moveFieldsSchema>;
+
+/** What a move overwrote or created. Undo reverts exactly this, so later edits survive it. */
+const undoStateSchema = v.object({
+  appeal: moveFieldsSchema,
+  prescription: v.optional(
+    v.pick(prescriptionSchema, ['id', 'approvedThrough', 'authorizationNumber']),
+  ),
+  createdFollowUpId: v.optional(idColumn),
+  completedFollowUpId: v.optional(idColumn),
 });
+export type UndoState = v.InferOutput<typeof undoStateSchema>;
 
 export const statusChangeSchema = v.object({
   id: idColumn,
@@ -25,3 +39,16 @@ export const statusChangeSchema = v.object({
   undoState: v.nullable(undoStateSchema),
 });
 export type StatusChange = v.InferOutput<typeof statusChangeSchema>;
+
+/** Returns the moves in one appeal's `history` that have not been undone, oldest first. */
+export const getEffectiveMoves = (history: readonly StatusChange[]): StatusChange[] => {
+  const moves: StatusChange[] = [];
+  for (const statusChange of history) {
+    if (statusChange.isUndo) {
+      moves.pop();
+    } else {
+      moves.push(statusChange);
+    }
+  }
+  return moves;
+};
