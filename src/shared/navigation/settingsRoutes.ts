@@ -1,3 +1,6 @@
 export type SettingsRoutes = {
   Settings: undefined;
+  Backup: undefined;
+  Disclaimer: undefined;
+  DeleteAll: undefined;
 };
