@@ -1,4 +1,5 @@
 export const plans = {
+  phone: { call: 'Call the plan', note: 'Phone', failed: 'This device could not start the call.' },
   types: {
     employer: {
       name: 'Employer plan',
