@@ -7,11 +7,13 @@ import {
 } from '@reduxjs/toolkit';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../../shared/services/services';
+import { reminderSlice } from '../reminders/reminderSlice';
 import { recordsReducer } from './recordsReducer';
 import { sessionSlice } from './sessionSlice';
 
 const rootReducer = combineReducers({
   records: recordsReducer,
+  reminders: reminderSlice.reducer,
   session: sessionSlice.reducer,
 });
 
