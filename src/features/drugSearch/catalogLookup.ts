@@ -1,10 +1,12 @@
 import type { Frequency } from '../prescriptions/prescription';
 import { type CatalogDrug, DRUG_CATALOG } from './drugCatalog';
 
-export const findCatalogDrug = (drugName: string): CatalogDrug | undefined => {
-  const normalizedName = drugName.trim().toLowerCase();
-  return DRUG_CATALOG.find(({ name }) => name.toLowerCase() === normalizedName);
-};
+const normalizeText = (text: string): string => text.replace(/\s/g, '').toLowerCase();
+
+const drugsByName = new Map(DRUG_CATALOG.map(drug => [normalizeText(drug.name), drug]));
+
+export const findCatalogDrug = (drugName: string): CatalogDrug | undefined =>
+  drugsByName.get(normalizeText(drugName));
 
 /** Returns null if `drugName` is not in the catalog. */
 export const getCatalogFrequency = (drugName: string, strength: string): Frequency | null => {
@@ -12,5 +14,8 @@ export const getCatalogFrequency = (drugName: string, strength: string): Frequen
   if (!drug) {
     return null;
   }
-  return drug.dailyTabletStrengths?.includes(strength) ? 'daily' : drug.frequency;
+  const isTablet = drug.dailyTabletStrengths?.some(tabletStrength =>
+    normalizeText(strength).startsWith(normalizeText(tabletStrength)),
+  );
+  return isTablet ? 'daily' : drug.frequency;
 };

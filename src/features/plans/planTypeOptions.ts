@@ -1,5 +1,6 @@
 import { t } from '../../shared/i18n/translate';
-import { PLAN_TYPES, type PlanType } from './plan';
+import { joinDetails } from '../../shared/text';
+import { type Plan, PLAN_TYPES, type PlanType } from './plan';
 
 /** The short name for a metadata line, such as "Employer plan". */
 export const getPlanTypeLabel = (planType: PlanType): string => t(`plans.types.${planType}.name`);
@@ -10,3 +11,7 @@ export const PLAN_TYPE_OPTIONS = PLAN_TYPES.map(planType => ({
   label: t(`plans.types.${planType}.label`),
   description: t(`plans.types.${planType}.description`),
 }));
+
+/** The line under an insurer's name, which tells two plans of one insurer apart. */
+export const describePlan = ({ planName, planType }: Plan): string =>
+  joinDetails(planName, getPlanTypeLabel(planType));

@@ -1,6 +1,33 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { compareStrings } from '../../shared/collections';
+import type { Appeal } from '../appeals/appeal';
 import type { Payment } from '../payments/payment';
-import { selectPayments, selectPlansById, selectPrescriptionsById } from '../store/selectors';
+import {
+  selectAppeals,
+  selectPayments,
+  selectPlansById,
+  selectPrescriptions,
+  selectPrescriptionsById,
+  selectToday,
+} from '../store/selectors';
 import type { RootState } from '../store/store';
+import { isPrescriptionActive } from './prescription';
+
+/** Active prescriptions by latest start, and ended ones by latest end. */
+export const selectPrescriptionGroups = createSelector(
+  [selectPrescriptions, selectToday],
+  (prescriptions, today) => ({
+    active: prescriptions
+      .filter(prescription => isPrescriptionActive(prescription, today))
+      .sort((left, right) => compareStrings(right.startDate, left.startDate)),
+    ended: prescriptions
+      .filter(prescription => !isPrescriptionActive(prescription, today))
+      .sort((left, right) => compareStrings(right.endDate ?? '', left.endDate ?? '')),
+  }),
+);
+
+export const selectPrescriptionAppeals = (state: RootState, prescriptionId: string): Appeal[] =>
+  selectAppeals(state).filter(appeal => appeal.prescriptionId === prescriptionId);
 
 /**
  * The payments that can take `planId` when a prescription without a plan is linked to it: those

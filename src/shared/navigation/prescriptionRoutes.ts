@@ -1,5 +1,7 @@
 export type PrescriptionRoutes = {
-  PrescriptionEditor: { prescriptionId?: string } | undefined;
+  /** The plan editor sets `addedPlanId` when it returns with a new plan. */
+  PrescriptionEditor: { prescriptionId?: string; addedPlanId?: string } | undefined;
   Plans: undefined;
-  PlanEditor: { planId?: string } | undefined;
+  /** `isForPrescription` hands the new plan back to the prescription editor. */
+  PlanEditor: { planId?: string; isForPrescription?: boolean } | undefined;
 };
