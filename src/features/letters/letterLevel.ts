@@ -9,3 +9,6 @@ export const getLetterLevel = ({ level, planSnapshot }: Appeal): AppealLevel =>
 /** A hearing can be the first step, so only a recorded escalation proves that an appeal preceded it. */
 export const hasEarlierAppeal = ({ level, escalation }: Appeal): boolean =>
   escalation !== null || level === 'second_appeal' || level === 'external_review';
+
+export const isOutsideReview = (level: AppealLevel): boolean =>
+  level === 'external_review' || level === 'hearing';

@@ -6,7 +6,7 @@ export const letterQuestions = {
     example: '221 lb and BMI 34.6 on March 9',
   },
   relatedConditions: {
-    prompt: 'Do you have any related conditions?',
+    prompt: 'What related conditions do you have?',
     label: 'Related conditions',
     purpose: 'Many plans count other conditions when they decide.',
     example: 'High blood pressure since 2021, and sleep apnea',
@@ -18,8 +18,8 @@ export const letterQuestions = {
     example: 'Metformin and Trulicity',
   },
   untriedDrugs: {
-    prompt: 'Is there one you can’t take?',
-    label: 'Drugs you can’t take, and why',
+    prompt: 'Which of them have you not tried, and why?',
+    label: 'Drugs not tried, and why',
     purpose: 'Reviewers look for a reason for each drug you have not tried.',
     example: 'My doctor ruled out metformin because of my kidney results',
   },
@@ -30,9 +30,9 @@ export const letterQuestions = {
     example: 'Wegovy. I took it for 3 months and stopped because of reflux',
   },
   currentUse: {
-    prompt: 'Are you already taking this drug?',
+    prompt: 'How long have you taken this drug?',
     label: 'Your time on this drug',
-    purpose: 'Some plans treat a drug you already take differently from a new one.',
+    purpose: 'Some plans make room for a drug you already take. Skip this if it is new.',
     example: 'I have taken it since January, and my sleep has improved',
   },
   exclusionWording: {
@@ -42,7 +42,7 @@ export const letterQuestions = {
     example: 'Drugs used only for weight loss are not covered',
   },
   otherCondition: {
-    prompt: 'Was it prescribed for another condition?',
+    prompt: 'What condition was it prescribed for?',
     label: 'Condition it was prescribed for',
     purpose: 'An exclusion may name one use of a drug and not others.',
     example: 'Sleep apnea, confirmed by a sleep study in May',
@@ -54,7 +54,7 @@ export const letterQuestions = {
     example: 'Insulin resistance with PCOS',
   },
   diagnosisCorrection: {
-    prompt: 'Did the notice get your diagnosis wrong?',
+    prompt: 'What did the notice get wrong about your diagnosis?',
     label: 'What the notice got wrong',
     purpose: 'A wrong diagnosis code can cause a denial. Skip this if the notice is right.',
     example: 'It lists prediabetes, but I was diagnosed with type 2 diabetes in June',
@@ -102,7 +102,7 @@ export const letterQuestions = {
     example: 'Visit notes from the last 6 months',
   },
   previouslySent: {
-    prompt: 'Has any of it been sent already?',
+    prompt: 'What has been sent already, and when?',
     label: 'What was already sent',
     purpose: 'A date helps the plan trace papers that it already has.',
     example: 'My doctor’s office faxed the notes on October 2',

@@ -1,0 +1,88 @@
+import { createId } from '../../shared/createId';
+import { selectAppeal } from '../appeals/appealSelectors';
+import type { Change } from '../database/change';
+import { commitChanges } from '../store/commitChanges';
+import { selectToday } from '../store/selectors';
+import type { AppThunk, RootState } from '../store/store';
+import type { EnclosureId } from './enclosures';
+import { selectCurrentLetterVersion, selectLetterDraft } from './letterSelectors';
+import {
+  applyEnclosureChange,
+  createLetterText,
+  hasManualEdits,
+  type LetterText,
+} from './letterText';
+import { findMissingAnswers } from './missingAnswers';
+import { readLetterBody } from './readLetterBody';
+import { requireAppeal } from './requireAppeal';
+
+const buildDraftWrite = (state: RootState, appealId: string, letter: LetterText): Change => {
+  const draft = selectLetterDraft(state, appealId);
+  return draft
+    ? { type: 'update', table: 'letterDrafts', ids: [draft.id], fields: letter }
+    : { type: 'insert', table: 'letterDrafts', row: { id: createId(), appealId, ...letter } };
+};
+
+/**
+ * Resolves to the edited draft, or else the current version, or else newly generated text. An
+ * unedited draft is generated again, to get today's date. Null means that answers are missing.
+ */
+export const loadCurrentLetter =
+  (appealId: string): AppThunk<Promise<LetterText | null>> =>
+  (_dispatch, getState, { database, enqueueWrite }) =>
+    // Queued, so that it sees a draft that a closing screen is still writing.
+    enqueueWrite(async () => {
+      const state = getState();
+      const appeal = requireAppeal(state, appealId);
+      const draft = selectLetterDraft(state, appealId);
+      const version = selectCurrentLetterVersion(state, appealId);
+      const canGenerate = findMissingAnswers(appeal).length === 0;
+      if (draft && (draft.isEdited || !canGenerate)) {
+        const body = await readLetterBody(database, 'letterDrafts', draft.id);
+        return { body, inputHash: draft.inputHash, isEdited: draft.isEdited };
+      }
+      if (version && !draft) {
+        const { id, inputHash } = version;
+        const body = await readLetterBody(database, 'letterVersions', id);
+        return { body, inputHash, isEdited: hasManualEdits(body, inputHash) };
+      }
+      return canGenerate ? createLetterText(appeal, selectToday(state)) : null;
+    });
+
+/** Has no effect if the appeal was deleted while the write was pending. */
+export const saveLetterDraft = (appealId: string, letter: LetterText): AppThunk =>
+  commitChanges(state =>
+    selectAppeal(state, appealId) ? [buildDraftWrite(state, appealId, letter)] : [],
+  );
+
+/** Replaces the draft with newly generated text. Stored versions are not affected. */
+export const regenerateLetter =
+  (appealId: string): AppThunk<Promise<LetterText>> =>
+  async (dispatch, getState) => {
+    const letter = createLetterText(requireAppeal(getState(), appealId), selectToday(getState()));
+    await dispatch(saveLetterDraft(appealId, letter));
+    return letter;
+  };
+
+/** Stores the checklist change and the matching draft in one batch. Resolves to the new text. */
+export const toggleEnclosure =
+  (appealId: string, enclosureId: EnclosureId, letter: LetterText): AppThunk<Promise<LetterText>> =>
+  async dispatch => {
+    let updatedLetter = letter;
+    await dispatch(
+      commitChanges(state => {
+        const appeal = requireAppeal(state, appealId);
+        const checkedIds = appeal.answers.enclosureIds;
+        const enclosureIds = checkedIds.includes(enclosureId)
+          ? checkedIds.filter(id => id !== enclosureId)
+          : [...checkedIds, enclosureId];
+        const answers = { ...appeal.answers, enclosureIds };
+        updatedLetter = applyEnclosureChange(letter, appeal, { ...appeal, answers });
+        return [
+          { type: 'update', table: 'appeals', ids: [appealId], fields: { answers } },
+          buildDraftWrite(state, appealId, updatedLetter),
+        ];
+      }),
+    );
+    return updatedLetter;
+  };
