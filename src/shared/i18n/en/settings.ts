@@ -1,3 +1,87 @@
 export const settings = {
-  disclaimer: { accept: 'I understand' },
+  disclaimer: {
+    tagline: 'GLP-1 costs and appeals, in one place',
+    title: 'Before you start',
+    reopenedTitle: 'About CoverTrail',
+    accept: 'I understand',
+    notices: {
+      advice: {
+        title: 'Not medical or legal advice',
+        message: 'This app only helps you organize and draft.',
+      },
+      outcome: { title: 'No promise of approval', message: 'Your insurer makes the decision.' },
+      affiliation: { title: 'Independent', message: 'No ties to drug makers or insurers.' },
+      privacy: { title: 'Stays on this phone', message: 'No account. We collect nothing.' },
+    },
+  },
+  title: 'Settings',
+  sections: { coverage: 'Coverage and costs', reminders: 'Reminders', data: 'Your data' },
+  plans: {
+    title: 'Insurance plans',
+    none: 'Add your plan’s details',
+    count_one: '1 plan',
+    count_other: '{{count, number}} plans',
+  },
+  currency: {
+    title: 'Currency',
+    note: 'This changes the symbol only. Your amounts are not converted.',
+    names: {
+      USD: 'US dollar',
+      CAD: 'Canadian dollar',
+      EUR: 'Euro',
+      GBP: 'British pound',
+      AUD: 'Australian dollar',
+      NZD: 'New Zealand dollar',
+      CHF: 'Swiss franc',
+      MXN: 'Mexican peso',
+      BRL: 'Brazilian real',
+    },
+  },
+  reminders: { title: 'Reminders', description: 'Around 9 AM. They never name your drug.' },
+  refillReminders: { title: 'Refill reminders', description: 'Before your supply runs out.' },
+  leadDays: {
+    title: 'Deadline reminders',
+    question: 'When should we remind you about an appeal deadline?',
+    sameDay: 'On the day',
+    before_one: '1 day before',
+    before_other: '{{count}} days before',
+    list: '{{days}} and {{lastDay}} days before',
+    withSameDay: '{{summary}}, and on the day',
+    none: 'No days chosen',
+    customLabel: 'Other days before',
+    customHint: 'Up to {{maximum}}, like 10, 45.',
+    invalid: 'Use whole numbers from 0 to {{maximum}}, like 10, 45.',
+    empty: 'Choose at least one day. To stop reminders, switch them off in Settings.',
+    saved: 'Reminder days saved',
+  },
+  about: { title: 'Disclaimer', description: 'What this app does and doesn’t do' },
+  deleteAll: {
+    title: 'Delete all data',
+    heading: 'This cannot be undone',
+    message:
+      'Every prescription, payment, plan, appeal, letter, reminder and setting will be erased from this phone. Files you saved or shared elsewhere are not affected.',
+    backUpFirst: 'Make a backup first',
+    confirmationWord: 'DELETE',
+    confirmationLabel: 'Type DELETE to confirm',
+    confirmationError: 'Type the word DELETE to go on. Nothing has been deleted.',
+    submit: 'Delete everything',
+    progress: 'Deleting your data',
+    done: 'All data deleted',
+    failed: 'Your data could not be deleted. Please try again.',
+    cleanupFailed:
+      'Your records were deleted, but some files or reminders may remain. Use Delete all data once more to remove them.',
+  },
+  recovery: {
+    database: {
+      title: 'We couldn’t open your records',
+      message:
+        'Nothing has been deleted. Trying again often works. If it doesn’t, check that this phone has free space and that CoverTrail is up to date.',
+    },
+    render: {
+      title: 'Something went wrong',
+      message: 'A screen could not be shown. Everything you saved is still on this phone.',
+    },
+    otherOptions: 'If it keeps happening',
+    deleteAll: 'Start again with nothing',
+  },
 } as const;

@@ -1,0 +1,73 @@
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../shared/i18n/translate';
+import { contentColumn, radius, size, spacing } from '../shared/theme/metrics';
+import { createThemedStyles, useColors } from '../shared/theme/useTheme';
+import { AppText } from '../shared/ui/AppText';
+import { GradientFill } from '../shared/ui/GradientFill';
+import { Logo } from '../shared/ui/Logo';
+import { Skeleton } from '../shared/ui/Skeleton';
+
+const CARD_HEIGHTS = [208, 140];
+
+/** The outline of Home, shown while the database loads. */
+export const LaunchSkeleton = () => {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.page}>
+      <StatusBar barStyle="light-content" />
+      <View style={{ paddingTop: insets.top }}>
+        <GradientFill stops={colors.gradients.header} direction="downRight" />
+        <View style={styles.header}>
+          <View style={styles.brand}>
+            <Logo size={28} />
+            <AppText variant="title" color="onFill" maxFontSizeMultiplier={1.4}>
+              {t('common.appName')}
+            </AppText>
+          </View>
+          <View style={styles.totals} />
+          <View style={styles.buttons}>
+            <View style={styles.button} />
+            <View style={styles.button} />
+          </View>
+        </View>
+      </View>
+      {CARD_HEIGHTS.map(height => (
+        <View key={height} style={contentColumn}>
+          <View style={styles.sectionLabel}>
+            <Skeleton height={14} width={112} />
+          </View>
+          <Skeleton height={height} />
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+  header: {
+    ...contentColumn,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: size.touchTarget,
+    paddingHorizontal: spacing.xs,
+  },
+  totals: { height: 88, borderRadius: radius.card, backgroundColor: colors.glass },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  button: {
+    flex: 1,
+    height: size.control,
+    borderRadius: radius.control,
+    backgroundColor: colors.glassDivider,
+  },
+  sectionLabel: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+}));

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { t } from '../../shared/i18n/translate';
+import { Card } from '../../shared/ui/Card';
+import { Divider } from '../../shared/ui/Divider';
+import { EmptyState } from '../../shared/ui/EmptyState';
+import { Screen } from '../../shared/ui/screen/Screen';
+import { ScrollBody } from '../../shared/ui/screen/ScrollBody';
+import { SectionHeader } from '../../shared/ui/SectionHeader';
+import { SettingsRow } from '../../widgets/settings/SettingsRow';
+import { ExportSection } from '../backup/ExportSection';
+import { RestoreRow } from '../backup/RestoreRow';
+
+export type RecoveryProps = {
+  cause: 'database' | 'render';
+  onRetry: () => void;
+  /** Called after a restore or Delete all. */
+  onRecordsReplaced?: () => void;
+};
+
+export const RecoveryScreen = ({ cause, onRetry, onRecordsReplaced }: RecoveryProps) => {
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <ScrollBody>
+        <EmptyState
+          illustration="problem"
+          title={t(`settings.recovery.${cause}.title`)}
+          message={t(`settings.recovery.${cause}.message`)}
+          actions={[{ label: t('common.actions.retry'), onPress: onRetry }]}
+        />
+        <SectionHeader title={t('settings.recovery.otherOptions')} />
+        <Card hasRows>
+          <RestoreRow onRestored={onRecordsReplaced} />
+          <Divider />
+          <SettingsRow
+            icon={Trash}
+            tone="error"
+            title={t('settings.deleteAll.title')}
+            subtitle={t('settings.recovery.deleteAll')}
+            onPress={() => navigation.navigate('DeleteAll')}
+          />
+        </Card>
+        {cause === 'render' && <ExportSection />}
+      </ScrollBody>
+    </Screen>
+  );
+};
