@@ -1,9 +1,10 @@
 import type { Appeal, AppealStatus } from '../../src/features/appeals/appeal';
-import type { StatusChange } from '../../src/features/appeals/statusChange';
+import { toEscalationFields } from '../../src/features/appeals/escalation';
+import type { MoveFields, StatusChange } from '../../src/features/appeals/statusChange';
+import { createMoveRecord, type MoveTarget } from '../../src/features/appeals/transitions';
 import { addCalendarDays, type CalendarDate, toLocalInstant } from '../../src/shared/calendarDate';
-import { buildStatusChange } from './buildRows';
 
-const statusPaths: Record<AppealStatus, AppealStatus[]> = {
+const statusPaths: Record<AppealStatus, MoveTarget[]> = {
   draft: [],
   ready: ['ready'],
   submitted: ['ready', 'submitted'],
@@ -16,6 +17,18 @@ const statusPaths: Record<AppealStatus, AppealStatus[]> = {
 
 export const toTimestamp = (date: CalendarDate): string => toLocalInstant(date, 10).toISOString();
 
+const buildMoveFields = (appeal: Appeal, to: MoveTarget, date: CalendarDate): MoveFields => {
+  if (to === 'submitted') {
+    return { submittedAt: date, submitMethod: 'fax' };
+  }
+  if (to === 'escalated') {
+    const priorDecisionDate = appeal.decisionDate ?? date;
+    const deadline = addCalendarDays(priorDecisionDate, 120);
+    return toEscalationFields(appeal, { level: 'external_review', deadline });
+  }
+  return to === 'denied' ? { decisionDate: date } : {};
+};
+
 /** Fills in the fields and status changes that lead to `appeal.status`, three days apart. */
 export const buildAppealHistory = (
   appeal: Appeal,
@@ -24,39 +37,10 @@ export const buildAppealHistory = (
   let current: Appeal = { ...appeal, status: 'draft', createdAt: toTimestamp(startDate) };
   const statusChanges = statusPaths[appeal.status].map((to, index) => {
     const date = addCalendarDays(startDate, (index + 1) * 3);
-    const {
-      status: from,
-      level,
-      submittedAt,
-      submitMethod,
-      confirmationNumber,
-      decisionDate,
-      escalation,
-    } = current;
-    current = { ...current, status: to };
-    if (to === 'submitted') {
-      current = { ...current, submittedAt: date, submitMethod: 'fax' };
-    } else if (to === 'approved' || to === 'denied') {
-      current = { ...current, decisionDate: date };
-    } else if (to === 'escalated') {
-      const priorDecisionDate = decisionDate ?? date;
-      current = {
-        ...current,
-        level: 'external_review',
-        escalation: {
-          priorLevel: level,
-          priorDecisionDate,
-          deadline: addCalendarDays(priorDecisionDate, 120),
-          submittedAt: null,
-          submitMethod: null,
-          confirmationNumber: null,
-        },
-      };
-    }
-    const undoState = {
-      appeal: { level, submittedAt, submitMethod, confirmationNumber, decisionDate, escalation },
-    };
-    return buildStatusChange({ appealId: appeal.id, from, to, at: toTimestamp(date), undoState });
+    const fields = buildMoveFields(current, to, date);
+    const statusChange = createMoveRecord(current, to, new Date(toTimestamp(date)), { fields });
+    current = { ...current, ...fields, status: to };
+    return statusChange;
   });
   return { appeal: current, statusChanges };
 };

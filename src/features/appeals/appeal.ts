@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { CalendarDate } from '../../shared/calendarDate';
 import {
   createIntegerColumn,
   dateColumn,
@@ -99,3 +100,12 @@ export type Submission = Pick<Appeal, keyof typeof submissionEntries>;
 
 /** Returns the submission fields of the level that the appeal has reached. */
 export const getCurrentSubmission = (appeal: Appeal): Submission => appeal.escalation ?? appeal;
+
+export const isAwaitingDecision = ({ status, escalation }: Appeal): boolean =>
+  status === 'submitted' ||
+  status === 'under_review' ||
+  (status === 'escalated' && !!escalation?.submittedAt);
+
+/** Returns the date of the denial that the current level contests. */
+export const getLevelStartDate = ({ denialDate, escalation }: Appeal): CalendarDate =>
+  escalation?.priorDecisionDate ?? denialDate;

@@ -1,9 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { compareStrings } from '../../shared/collections';
-import { selectAppeals, selectAppealsById } from '../store/selectors';
+import { findMissingAnswers } from '../letters/missingAnswers';
+import {
+  selectAppeals,
+  selectAppealsById,
+  selectFollowUps,
+  selectLetterVersions,
+  selectPrescriptionsById,
+} from '../store/selectors';
 import type { RootState } from '../store/store';
 import { type Appeal, isAppealOpen } from './appeal';
 import { getFilingDeadline } from './deadline';
+import type { AppealProgress } from './nextStep';
+import { getEffectiveMoves, isSubmissionMove } from './statusChange';
 import { buildTimeline } from './timeline';
 
 // Sorts after every calendar date.
@@ -25,6 +34,21 @@ export const selectOpenAppeals = createSelector([selectSortedAppeals], appeals =
 export const selectAppeal = (state: RootState, appealId: string): Appeal | undefined =>
   selectAppealsById(state).get(appealId);
 
+/** For change builders. Throws if the appeal was deleted before the write ran. */
+export const selectRequiredAppeal = (state: RootState, appealId: string): Appeal => {
+  const appeal = selectAppeal(state, appealId);
+  if (!appeal) {
+    throw new Error(`appealId ${appealId} does not exist`);
+  }
+  return appeal;
+};
+
+export const selectAppealPrescription = (state: RootState, { prescriptionId }: Appeal) =>
+  prescriptionId === null ? undefined : selectPrescriptionsById(state).get(prescriptionId);
+
+export const selectHasUnfinishedWizard = (state: RootState): boolean =>
+  state.records.wizardDrafts.some(({ appealId }) => appealId === null);
+
 const createChildRowSelector = <Row extends { appealId: string | null }>(
   selectRows: (state: RootState) => Row[],
 ) =>
@@ -32,11 +56,40 @@ const createChildRowSelector = <Row extends { appealId: string | null }>(
     rows.filter(row => row.appealId === id),
   );
 
-export const selectStatusHistory = createChildRowSelector(state => state.records.statusChanges);
-const selectAppealCalls = createChildRowSelector(state => state.records.callLogs);
+const selectStatusHistory = createChildRowSelector(state => state.records.statusChanges);
+export const selectAppealFollowUps = createChildRowSelector(selectFollowUps);
+export const selectAppealCalls = createChildRowSelector(state => state.records.callLogs);
 
 /** Oldest first. Empty if the appeal does not exist. */
 export const selectTimeline = createSelector(
   [selectAppeal, selectStatusHistory, selectAppealCalls],
   (appeal, history, calls) => (appeal ? buildTimeline(appeal, history, calls) : []),
 );
+
+export const selectEffectiveMoves = createSelector([selectStatusHistory], getEffectiveMoves);
+
+export const selectAppealLetters = createSelector(
+  [createChildRowSelector(selectLetterVersions)],
+  letters => [...letters].sort((left, right) => right.version - left.version),
+);
+
+export const selectAppealProgress = createSelector(
+  [
+    (_state: RootState, appeal: Appeal) => appeal,
+    (state: RootState, appeal: Appeal) => selectAppealLetters(state, appeal.id),
+    selectAppealPrescription,
+  ],
+  (appeal, letters, prescription): AppealProgress => ({
+    hasMissingAnswers: findMissingAnswers(appeal).length > 0,
+    hasLetter: letters.some(({ level }) => level === appeal.level),
+    hasPrescription: prescription !== undefined,
+    hasApprovalDate: !!prescription?.approvedThrough,
+  }),
+);
+
+/** The pending follow-up that the latest submission created for the plan's answer. */
+export const selectAnswerFollowUp = (state: RootState, appealId: string) => {
+  const submissionMove = selectEffectiveMoves(state, appealId).filter(isSubmissionMove).pop();
+  const followUpId = submissionMove?.undoState?.createdFollowUpId;
+  return state.records.followUps.find(({ id, done }) => id === followUpId && !done);
+};

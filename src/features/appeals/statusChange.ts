@@ -52,3 +52,6 @@ export const getEffectiveMoves = (history: readonly StatusChange[]): StatusChang
   }
   return moves;
 };
+
+export const isSubmissionMove = ({ from, to }: StatusChange): boolean =>
+  to === 'submitted' || (from === 'escalated' && to === 'escalated');

@@ -5,7 +5,7 @@ import { joinDetails } from '../../shared/text';
 import { type Appeal, getCurrentSubmission } from './appeal';
 import { getLevelLabel, getStatusLabel } from './appealLabels';
 import type { CallLog } from './callLog';
-import { getEffectiveMoves, type StatusChange } from './statusChange';
+import { getEffectiveMoves, isSubmissionMove, type StatusChange } from './statusChange';
 
 /** One event, with display text. `id` is that of its appeal, StatusChange or CallLog row. */
 export type TimelineEntry = {
@@ -23,17 +23,14 @@ export type TimelineEntry = {
 
 const toLocalDate = (timestamp: string): CalendarDate => toCalendarDate(new Date(timestamp));
 
-const isSubmission = ({ from, to }: StatusChange): boolean =>
-  to === 'submitted' || (from === 'escalated' && to === 'escalated');
-
 export const getMoveTitle = (move: StatusChange): string =>
-  getStatusLabel(isSubmission(move) ? 'submitted' : move.to);
+  getStatusLabel(isSubmissionMove(move) ? 'submitted' : move.to);
 
 /** `appeal` is the state directly after `move`. */
 const describeMove = (move: StatusChange, appeal: Appeal): Partial<TimelineEntry> => {
   const levelLabel = appeal.level !== 'first_appeal' && getLevelLabel(appeal.level);
   const recordedDate = toLocalDate(move.at);
-  if (isSubmission(move)) {
+  if (isSubmissionMove(move)) {
     const { submittedAt, submitMethod, confirmationNumber } = getCurrentSubmission(appeal);
     return {
       date: submittedAt ?? recordedDate,

@@ -1,10 +1,12 @@
 import { createId } from '../../shared/createId';
 import type { Change } from '../database/change';
-import type { Appeal, AppealStatus } from './appeal';
+import { type Appeal, type AppealStatus, isAwaitingDecision } from './appeal';
 import type { MoveFields, StatusChange, UndoState } from './statusChange';
 
+export type MoveTarget = Exclude<AppealStatus, 'draft'>;
+
 /** The only definition of the allowed moves. `escalated` to itself records that level's sending. */
-const transitions: Record<AppealStatus, readonly AppealStatus[]> = {
+const transitions: Record<AppealStatus, readonly MoveTarget[]> = {
   draft: ['ready', 'withdrawn'],
   ready: ['submitted', 'withdrawn'],
   submitted: ['approved', 'denied', 'under_review', 'withdrawn'],
@@ -15,7 +17,13 @@ const transitions: Record<AppealStatus, readonly AppealStatus[]> = {
   withdrawn: [],
 };
 
-export const getNextStatuses = ({ status }: Appeal): readonly AppealStatus[] => transitions[status];
+/** The allowed targets. A level is sent only once, so its sending is then no longer among them. */
+const getNextStatuses = (appeal: Appeal): MoveTarget[] =>
+  transitions[appeal.status].filter(to => to !== appeal.status || !isAwaitingDecision(appeal));
+
+/** The allowed moves as the user names them: sending an escalated level is `submitted`. */
+export const getAvailableMoves = (appeal: Appeal): MoveTarget[] =>
+  getNextStatuses(appeal).map(to => (to === appeal.status ? 'submitted' : to));
 
 type MoveDetails = {
   fields?: MoveFields;
@@ -24,19 +32,19 @@ type MoveDetails = {
   relatedUndoState?: Omit<UndoState, 'appeal'>;
 };
 
-/** Builds the appeal update and its StatusChange. Throws if the table does not allow the move. */
-export const buildStatusMove = (
+/** Throws if the table does not allow the move. */
+export const createMoveRecord = (
   appeal: Appeal,
-  to: AppealStatus,
+  to: MoveTarget,
   now: Date,
-  { fields = {}, note = null, relatedUndoState }: MoveDetails = {},
-): Change[] => {
+  { fields = {}, note = null, relatedUndoState }: MoveDetails,
+): StatusChange => {
   if (!getNextStatuses(appeal).includes(to)) {
     throw new RangeError(`status cannot move from ${appeal.status} to ${to}`);
   }
   const columns = Object.keys(fields) as (keyof MoveFields)[];
   const overwrittenFields = Object.fromEntries(columns.map(column => [column, appeal[column]]));
-  const statusChange: StatusChange = {
+  return {
     id: createId(),
     appealId: appeal.id,
     from: appeal.status,
@@ -46,11 +54,18 @@ export const buildStatusMove = (
     isUndo: false,
     undoState: { appeal: overwrittenFields, ...relatedUndoState },
   };
-  return [
-    { type: 'update', table: 'appeals', ids: [appeal.id], fields: { ...fields, status: to } },
-    { type: 'insert', table: 'statusChanges', row: statusChange },
-  ];
 };
+
+/** Builds the appeal update and its StatusChange. */
+export const buildStatusMove = (
+  appeal: Appeal,
+  to: MoveTarget,
+  now: Date,
+  details: MoveDetails = {},
+): Change[] => [
+  { type: 'update', table: 'appeals', ids: [appeal.id], fields: { ...details.fields, status: to } },
+  { type: 'insert', table: 'statusChanges', row: createMoveRecord(appeal, to, now, details) },
+];
 
 /** Reverts `move`. An update or deletion of a row that no longer exists has no effect. */
 export const buildMoveUndo = (move: StatusChange, now: Date): Change[] => {

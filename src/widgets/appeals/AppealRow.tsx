@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Appeal } from '../../features/appeals/appeal';
+import { type Appeal, getCurrentSubmission } from '../../features/appeals/appeal';
 import { getReasonTerm } from '../../features/appeals/appealLabels';
-import { isDeadlinePassed } from '../../features/appeals/deadline';
-import type { CalendarDate } from '../../shared/calendarDate';
+import { getFilingDeadline, isDeadlinePassed } from '../../features/appeals/deadline';
+import { type CalendarDate, formatDate } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
@@ -11,12 +11,29 @@ import { DrugTile } from '../../shared/ui/DrugTile';
 import { ListRow } from '../../shared/ui/ListRow';
 import { AppealStatusChip } from './AppealStatusChip';
 
-type AppealRowProps = { appeal: Appeal; today: CalendarDate; onPress: (appealId: string) => void };
+const describeDate = (appeal: Appeal): string => {
+  const deadline = getFilingDeadline(appeal);
+  const { submittedAt } = getCurrentSubmission(appeal);
+  if (deadline) {
+    return t('appeals.due', { date: formatDate(deadline) });
+  }
+  return submittedAt
+    ? t('appeals.standing.sentOn', { date: formatDate(submittedAt) })
+    : t('appeals.deniedOn', { date: formatDate(appeal.denialDate) });
+};
 
-export const AppealRow = memo(({ appeal, today, onPress }: AppealRowProps) => (
+type AppealRowProps = {
+  appeal: Appeal;
+  today: CalendarDate;
+  /** Adds a line with the deadline, or with the date of sending. */
+  hasDate?: boolean;
+  onPress: (appealId: string) => void;
+};
+
+export const AppealRow = memo(({ appeal, today, hasDate, onPress }: AppealRowProps) => (
   <ListRow
     title={appeal.drugNameSnapshot}
-    subtitle={getReasonTerm(appeal.denialReason)}
+    subtitle={getReasonTerm(appeal.denialReason) + (hasDate ? `\n${describeDate(appeal)}` : '')}
     leading={<DrugTile drugName={appeal.drugNameSnapshot} />}
     trailing={
       <View style={styles.status}>
@@ -33,5 +50,5 @@ export const AppealRow = memo(({ appeal, today, onPress }: AppealRowProps) => (
 ));
 
 const styles = StyleSheet.create({
-  status: { alignItems: 'flex-end', gap: spacing.xs },
+  status: { alignItems: 'center', gap: spacing.xs },
 });

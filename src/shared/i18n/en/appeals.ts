@@ -1,3 +1,6 @@
+import { appealDetail } from './appealDetail';
+import { appealForms } from './appealForms';
+
 export const appeals = {
   statuses: {
     draft: 'Draft',
@@ -89,4 +92,30 @@ export const appeals = {
     callWith: 'Call with {{contactName}}',
     reference: 'Reference {{referenceNo}}',
   },
+  deniedOn: 'Denied {{date}}',
+  changesSaved: 'Changes saved',
+  list: {
+    filter: 'Filter by status',
+    all: 'All',
+    open: 'Open',
+    closed: 'Closed',
+    newAppeal: 'New appeal',
+    empty: {
+      title: 'No appeals yet',
+      message:
+        'If your plan says no, answer a few questions to get a letter and track its deadline.',
+    },
+    noMatches: {
+      title: 'Nothing with this status',
+      message: 'None of your appeals is marked “{{status}}”.',
+      action: 'Show all appeals',
+    },
+    unfinished: {
+      title: 'You started an appeal',
+      message: 'Your answers are saved. Its deadline isn’t tracked until you confirm it.',
+      action: 'Continue where you left off',
+    },
+  },
+  ...appealDetail,
+  ...appealForms,
 } as const;

@@ -1,0 +1,126 @@
+import { type CalendarDate, countDaysBetween, formatDate } from '../../shared/calendarDate';
+import { t } from '../../shared/i18n/translate';
+import { joinDetails } from '../../shared/text';
+import type { Tone } from '../../shared/theme/colors';
+import type { Prescription } from '../prescriptions/prescription';
+import { type Appeal, getCurrentSubmission, getLevelStartDate, isAwaitingDecision } from './appeal';
+import { getLevelLabel } from './appealLabels';
+import { getFilingDeadline } from './deadline';
+import { calculateAnswerDue } from './decisionTime';
+
+/** The text and progress bar of the summary card. */
+export type AppealStanding = {
+  headline?: string;
+  isOverdue?: boolean;
+  countdown?: { dueLabel: string; elapsedFraction: number; tone: Tone };
+  caption: string;
+};
+
+const WARNING_DAY_COUNT = 14;
+
+const calculateElapsedFraction = (start: CalendarDate, end: CalendarDate, today: CalendarDate) =>
+  countDaysBetween(start, today) / Math.max(countDaysBetween(start, end), 1);
+
+const describeLevel = ({ level }: Appeal) => level !== 'first_appeal' && getLevelLabel(level);
+
+const describeDenial = (date: CalendarDate) => t('appeals.deniedOn', { date: formatDate(date) });
+
+const describeDaysLeft = (daysLeft: number): { headline: string; tone: Tone } => {
+  if (daysLeft < 0) {
+    return { headline: t('appeals.deadlinePassed'), tone: 'error' };
+  }
+  return {
+    headline:
+      daysLeft === 0
+        ? t('appeals.standing.dueToday')
+        : t('appeals.standing.daysLeft', { count: daysLeft }),
+    tone: daysLeft <= WARNING_DAY_COUNT ? 'warning' : 'accent',
+  };
+};
+
+const describeFiling = (
+  appeal: Appeal,
+  deadline: CalendarDate,
+  today: CalendarDate,
+): AppealStanding => {
+  const startDate = getLevelStartDate(appeal);
+  const { headline, tone } = describeDaysLeft(countDaysBetween(today, deadline));
+  return {
+    headline,
+    isOverdue: deadline < today,
+    countdown: {
+      dueLabel: t('appeals.due', { date: formatDate(deadline) }),
+      elapsedFraction: calculateElapsedFraction(startDate, deadline, today),
+      tone,
+    },
+    caption: joinDetails(
+      describeLevel(appeal),
+      describeDenial(startDate),
+      !appeal.escalation && t('appeals.standing.window', { dayCount: appeal.appealWindowDays }),
+    ),
+  };
+};
+
+const describeSubmission = (
+  appeal: Appeal,
+  submittedAt: CalendarDate,
+  today: CalendarDate,
+): AppealStanding => {
+  const { submitMethod } = getCurrentSubmission(appeal);
+  const answerDue = calculateAnswerDue(appeal, submittedAt);
+  const elapsedDays = countDaysBetween(submittedAt, today);
+  return {
+    headline:
+      elapsedDays <= 0
+        ? t('appeals.standing.sentToday')
+        : t('appeals.standing.sentDaysAgo', { count: elapsedDays }),
+    countdown: answerDue
+      ? {
+          dueLabel: t('appeals.standing.answerDue', { date: formatDate(answerDue.date) }),
+          elapsedFraction: calculateElapsedFraction(submittedAt, answerDue.date, today),
+          tone: answerDue.date < today ? 'warning' : 'review',
+        }
+      : undefined,
+    caption: joinDetails(
+      describeLevel(appeal),
+      t('appeals.standing.sentOn', { date: formatDate(submittedAt) }),
+      submitMethod && t(`appeals.methods.${submitMethod}.phrase`),
+    ),
+  };
+};
+
+const describeApproval = (prescription: Prescription | undefined): AppealStanding => {
+  const { approvedThrough, authorizationNumber } = prescription ?? {};
+  return {
+    headline: t('appeals.standing.approved'),
+    caption: joinDetails(
+      approvedThrough &&
+        t('appeals.standing.approvedThrough', { date: formatDate(approvedThrough) }),
+      authorizationNumber && t('appeals.standing.authorization', { authorizationNumber }),
+    ),
+  };
+};
+
+export const describeStanding = (
+  appeal: Appeal,
+  prescription: Prescription | undefined,
+  today: CalendarDate,
+): AppealStanding => {
+  const deadline = getFilingDeadline(appeal);
+  const { submittedAt } = getCurrentSubmission(appeal);
+  if (deadline) {
+    return describeFiling(appeal, deadline, today);
+  }
+  if (isAwaitingDecision(appeal) && submittedAt) {
+    return describeSubmission(appeal, submittedAt, today);
+  }
+  if (appeal.status === 'approved') {
+    return describeApproval(prescription);
+  }
+  if (appeal.status === 'denied' && appeal.decisionDate) {
+    return {
+      caption: joinDetails(getLevelLabel(appeal.level), describeDenial(appeal.decisionDate)),
+    };
+  }
+  return { caption: describeDenial(appeal.denialDate) };
+};

@@ -1,0 +1,90 @@
+import type { CalendarDate } from '../../shared/calendarDate';
+import type { Change } from '../database/change';
+import type { Prescription } from '../prescriptions/prescription';
+import { commitChanges } from '../store/commitChanges';
+import type { AppThunk } from '../store/store';
+import {
+  selectAnswerFollowUp,
+  selectAppealLetters,
+  selectAppealPrescription,
+  selectEffectiveMoves,
+  selectRequiredAppeal,
+} from './appealSelectors';
+import { type NextLevel, toEscalationFields } from './escalation';
+import { buildMoveUndo, buildStatusMove } from './transitions';
+
+/** Makes one of the moves that need no input. */
+export const moveAppeal = (
+  appealId: string,
+  to: 'ready' | 'under_review' | 'withdrawn',
+): AppThunk =>
+  commitChanges((state, now) => {
+    if (to === 'ready' && selectAppealLetters(state, appealId).length === 0) {
+      throw new Error(`appealId ${appealId} needs a letter version to become ready`);
+    }
+    return buildStatusMove(selectRequiredAppeal(state, appealId), to, now);
+  });
+
+type Denial = { decisionDate: CalendarDate; note: string | null };
+
+/** Also completes the follow-up that was waiting for this answer. */
+export const denyAppeal = (appealId: string, { decisionDate, note }: Denial): AppThunk =>
+  commitChanges((state, now) => {
+    const followUp = selectAnswerFollowUp(state, appealId);
+    const changes = buildStatusMove(selectRequiredAppeal(state, appealId), 'denied', now, {
+      fields: { decisionDate, snoozedUntil: null },
+      note,
+      relatedUndoState: followUp && { completedFollowUpId: followUp.id },
+    });
+    if (followUp) {
+      changes.push({
+        type: 'update',
+        table: 'followUps',
+        ids: [followUp.id],
+        fields: { done: true },
+      });
+    }
+    return changes;
+  });
+
+type Authorization = Pick<Prescription, 'approvedThrough' | 'authorizationNumber'>;
+
+/** Replaces the prescription's authorization, unless the prescription has been deleted. */
+export const approveAppeal = (
+  appealId: string,
+  authorization: Authorization,
+  note: string | null,
+): AppThunk =>
+  commitChanges((state, now): Change[] => {
+    const appeal = selectRequiredAppeal(state, appealId);
+    const prescription = selectAppealPrescription(state, appeal);
+    if (!prescription) {
+      return buildStatusMove(appeal, 'approved', now, { note });
+    }
+    const { id, approvedThrough, authorizationNumber } = prescription;
+    const relatedUndoState = { prescription: { id, approvedThrough, authorizationNumber } };
+    return [
+      ...buildStatusMove(appeal, 'approved', now, { note, relatedUndoState }),
+      { type: 'update', table: 'prescriptions', ids: [id], fields: authorization },
+    ];
+  });
+
+/** Escalates a denied appeal, or corrects an escalation that has not been sent. */
+export const escalateAppeal = (appealId: string, nextLevel: NextLevel): AppThunk =>
+  commitChanges((state, now): Change[] => {
+    const appeal = selectRequiredAppeal(state, appealId);
+    const fields = toEscalationFields(appeal, nextLevel);
+    return appeal.status === 'escalated' && appeal.escalation?.submittedAt === null
+      ? [{ type: 'update', table: 'appeals', ids: [appealId], fields }]
+      : buildStatusMove(appeal, 'escalated', now, { fields });
+  });
+
+/** Reverts the latest move that is still in effect. Repeated calls go further back. */
+export const undoLastMove = (appealId: string): AppThunk =>
+  commitChanges((state, now) => {
+    const [lastMove] = selectEffectiveMoves(state, appealId).slice(-1);
+    if (!lastMove) {
+      throw new Error(`appealId ${appealId} has no move to undo`);
+    }
+    return buildMoveUndo(lastMove, now);
+  });

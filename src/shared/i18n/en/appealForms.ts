@@ -1,0 +1,80 @@
+export const appealForms = {
+  submit: {
+    date: 'Date sent',
+    method: 'How did you send it?',
+    confirmationNumber: 'Confirmation number',
+    confirmationHint: 'From the fax report, mail receipt or portal.',
+    lateTitle: 'This is after the deadline',
+    lateMessage:
+      'It was due {{date}}. You can still record it, but the plan may turn down a late appeal.',
+    followUp: 'Follow up on {{date}}',
+    answerTime:
+      'With your type of plan, an answer is usually due {{dayCount}} days after the appeal arrives.',
+    urgentAnswerTime:
+      'You asked for a fast review. If it is granted, an answer is due in 72 hours.',
+    followUpTitle: 'Check for the answer',
+    saved: 'Marked as submitted',
+  },
+  deny: {
+    title: 'Mark as denied',
+    intro: 'We’re sorry. Once this is saved, you can choose whether to appeal again.',
+    date: 'Decision date',
+    dateHint: 'Use the date on the notice. The time to appeal again counts from it.',
+    note: 'What the notice says',
+    saved: 'Decision saved',
+  },
+  approve: {
+    title: 'Mark as approved',
+    intro: 'That’s good news. If you don’t have the details yet, you can save without them.',
+    date: 'Approved through',
+    dateHint: 'Saved on your prescription. The renewal will show in Deadlines.',
+    authorizationNumber: 'Authorization number',
+    note: 'Note',
+    noPrescription:
+      'This appeal’s prescription was deleted, so its renewal can’t be tracked. You can keep the end date and authorization number in the note.',
+    saved: 'Marked as approved',
+  },
+  escalate: {
+    intro: 'The decision notice of {{date}} says which step comes next.',
+    level: 'Which step comes next?',
+    deadline: 'Deadline for this step',
+    suggestedHint:
+      'We suggest the usual deadline for your type of plan. If your notice gives another, use that one.',
+    noticeHint: 'This varies by plan, so copy it from your notice.',
+    saved: 'Next step saved',
+  },
+  denial: {
+    referenceNo: 'Reference number',
+    date: 'Denial date',
+    dateHint: 'Use the date on the notice.',
+    window: 'Days to appeal',
+    windowHint: 'Your notice says how many days you have.',
+    deadline: 'Deadline: {{date}}',
+    deadlineStates: {
+      upcoming: 'Your reminders follow this date.',
+      passed: 'This date has passed. You can still send the appeal, but the plan may turn it down.',
+      inactive: 'This is the original deadline. It is kept for your records and has no reminders.',
+    },
+  },
+  call: {
+    editTitle: 'Edit call',
+    date: 'Date of the call',
+    contactName: 'Who you spoke to',
+    referenceNo: 'Call reference number',
+    referenceHint: 'You can ask for one before you hang up.',
+    summary: 'What was said',
+    saved: 'Call saved',
+    delete: 'Delete call',
+    deleteTitle: 'Delete this call?',
+    deleteMessage: 'It will be removed from the timeline.',
+    deleted: 'Call deleted',
+  },
+  errors: {
+    noMethod: 'Choose how you sent it.',
+    noLevel: 'Choose the step that your notice names.',
+    noCallSummary: 'Write a few words about the call.',
+    beforeDenial: 'This can’t be before the denial on {{date}}.',
+    beforeSubmission: 'This can’t be before you sent the appeal on {{date}}.',
+    afterSubmission: 'This can’t be after you sent the appeal on {{date}}.',
+  },
+} as const;

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Appeal } from '../../features/appeals/appeal';
+import { joinDetails } from '../../shared/text';
+import { spacing } from '../../shared/theme/metrics';
+import { useIsLargeText } from '../../shared/theme/useTheme';
+import { AppText } from '../../shared/ui/AppText';
+import { DrugTile } from '../../shared/ui/DrugTile';
+
+type AppealIdentityProps = { appeal: Appeal; trailing?: ReactNode };
+
+/** The drug, insurer and reference number. */
+export const AppealIdentity = ({ appeal, trailing }: AppealIdentityProps) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={isLargeText ? styles.stack : styles.row}>
+      <View style={[styles.row, !isLargeText && styles.flexible]}>
+        <DrugTile drugName={appeal.drugNameSnapshot} />
+        <View style={styles.flexible}>
+          <AppText variant="rowTitle" numberOfLines={3}>
+            {appeal.drugNameSnapshot}
+          </AppText>
+          <AppText variant="caption" color="neutral" numberOfLines={2}>
+            {joinDetails(appeal.planSnapshot.insurer, appeal.referenceNo)}
+          </AppText>
+        </View>
+      </View>
+      {trailing && <View style={isLargeText && styles.stackedTrailing}>{trailing}</View>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stack: { gap: spacing.md },
+  flexible: { flex: 1 },
+  stackedTrailing: { alignItems: 'flex-start' },
+});
