@@ -1,1 +1,4 @@
-export const letterScreens = <></>;
+import { LetterScreen } from '../../screens/letters/LetterScreen';
+import { RootStack } from './RootStack';
+
+export const letterScreens = <RootStack.Screen name="Letter" component={LetterScreen} />;

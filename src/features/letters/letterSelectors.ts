@@ -23,3 +23,7 @@ export const selectLetterVersion = (state: RootState, letterVersionId: string) =
 
 export const selectLetterDraft = (state: RootState, appealId: string) =>
   state.records.letterDrafts.find(draft => draft.appealId === appealId);
+
+/** The current version, unless a draft has superseded it. */
+export const selectUnchangedLetterVersion = (state: RootState, appealId: string) =>
+  selectLetterDraft(state, appealId) ? undefined : selectCurrentLetterVersion(state, appealId);

@@ -48,7 +48,6 @@ export const letters = {
   version: 'Version {{version}}',
   savedOn: 'Saved {{date}}',
   notSaved: 'Not saved as a version yet',
-  versions: 'Saved versions',
   editorLabel: 'Letter text',
   editorHint: 'Tap the text to change it. Your edits are kept as you type.',
   notAdvice: 'This is a draft in your words, not legal advice.',
@@ -71,6 +70,15 @@ export const letters = {
     confirm: 'Replace',
     cancel: 'Keep my edits',
   },
+  leaveDialog: {
+    title: 'Leave without your edits?',
+    message: 'Your latest edits could not be saved to this phone.',
+  },
+  storedVersion: {
+    latest: 'This is your latest saved version.',
+    earlier: 'This is an earlier version. You can still export it.',
+    action: 'Go to my letter to edit',
+  },
   outdated: {
     title: 'This letter is older than your answers',
     message: 'Some details have changed since it was written.',
@@ -81,8 +89,8 @@ export const letters = {
     message: 'This step may go to a different office. Use the address on your latest notice.',
   },
   missing: {
-    title: 'A few answers are missing',
-    message: 'Your letter needs these before it can be written.',
+    title: 'Your letter needs a little more',
+    message: 'It can be written once these are filled in:\n\n{{answers}}',
     action: 'Finish my answers',
   },
   notFound: {

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { Appeal } from '../../features/appeals/appeal';
+import { loadCurrentLetter } from '../../features/letters/draftThunks';
+import { useAppDispatch } from '../../features/store/hooks';
+import { t } from '../../shared/i18n/translate';
+import { EmptyState } from '../../shared/ui/EmptyState';
+import { ScreenHeader } from '../../shared/ui/screen/ScreenHeader';
+import { LetterPlaceholder } from '../../widgets/letters/LetterPlaceholder';
+import { LetterScrollView } from '../../widgets/letters/LetterScrollView';
+import { describeMissingAnswers } from './describeMissingAnswers';
+import { LetterWorkspace } from './LetterWorkspace';
+import { useLoadOnFocus } from './useLoadOnFocus';
+
+type CurrentLetterProps = { appeal: Appeal; shouldRegenerate: boolean };
+
+export const CurrentLetter = ({ appeal, shouldRegenerate }: CurrentLetterProps) => {
+  const appealId = appeal.id;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { loadState, setValue, reload } = useLoadOnFocus(
+    useCallback(() => dispatch(loadCurrentLetter(appealId)), [appealId, dispatch]),
+  );
+
+  if (loadState.status === 'loaded' && loadState.value) {
+    return (
+      <LetterWorkspace
+        appeal={appeal}
+        letter={loadState.value}
+        onChange={setValue}
+        shouldRegenerate={shouldRegenerate}
+      />
+    );
+  }
+  return (
+    <>
+      <ScreenHeader title={t('letters.title')} />
+      {loadState.status === 'loaded' ? (
+        <LetterScrollView>
+          <EmptyState
+            illustration="appeals"
+            title={t('letters.missing.title')}
+            message={describeMissingAnswers(appeal)}
+            actions={[
+              {
+                label: t('letters.missing.action'),
+                onPress: () => navigation.navigate('Wizard', { appealId }),
+              },
+            ]}
+          />
+        </LetterScrollView>
+      ) : (
+        <LetterPlaceholder hasFailed={loadState.status === 'failed'} onRetry={reload} />
+      )}
+    </>
+  );
+};

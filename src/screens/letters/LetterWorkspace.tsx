@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import type { Appeal } from '../../features/appeals/appeal';
+import { describeLetterVersion } from '../../features/letters/describeLetterVersion';
+import { toggleEnclosure } from '../../features/letters/draftThunks';
+import { type EnclosureId, getEnclosures } from '../../features/letters/enclosures';
+import {
+  selectAppealLetterVersions,
+  selectUnchangedLetterVersion,
+} from '../../features/letters/letterSelectors';
+import type { LetterText } from '../../features/letters/letterText';
+import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import { t } from '../../shared/i18n/translate';
+import type { RootScreenProps } from '../../shared/navigation/routes';
+import { joinDetails } from '../../shared/text';
+import { useToast } from '../../shared/ui/overlay/ToastProvider';
+import { ScreenHeader } from '../../shared/ui/screen/ScreenHeader';
+import { TextButton } from '../../shared/ui/TextButton';
+import { useAsyncAction } from '../../shared/ui/useAsyncAction';
+import { EnclosureChecklist } from '../../widgets/letters/EnclosureChecklist';
+import { LetterBanners } from '../../widgets/letters/LetterBanners';
+import { LetterCaption } from '../../widgets/letters/LetterCaption';
+import { LetterEditor } from '../../widgets/letters/LetterEditor';
+import { LetterFooter } from '../../widgets/letters/LetterFooter';
+import { LetterMenu } from '../../widgets/letters/LetterMenu';
+import { LetterPaper } from '../../widgets/letters/LetterPaper';
+import { LetterScrollView } from '../../widgets/letters/LetterScrollView';
+import { useLetterEditing } from './useLetterEditing';
+import { useRegenerateLetter } from './useRegenerateLetter';
+import { useSaveLetter } from './useSaveLetter';
+
+type LetterWorkspaceProps = {
+  appeal: Appeal;
+  letter: LetterText;
+  onChange: (letter: LetterText) => void;
+  shouldRegenerate: boolean;
+};
+
+/** The current text, once it has loaded: preview, edit, save and export. */
+export const LetterWorkspace = ({
+  appeal,
+  letter,
+  onChange,
+  shouldRegenerate,
+}: LetterWorkspaceProps) => {
+  const appealId = appeal.id;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<RootScreenProps<'Letter'>['navigation']>();
+  const showToast = useToast();
+  const versions = useAppSelector(state => selectAppealLetterVersions(state, appealId));
+  const savedVersion = useAppSelector(state => selectUnchangedLetterVersion(state, appealId));
+  const editing = useLetterEditing(appealId, letter, onChange);
+  const footerProps = useSaveLetter(appealId, editing);
+  const regenerate = useRegenerateLetter(appeal, letter, onChange);
+  const regenerateWithToast = () =>
+    regenerate(() => showToast({ message: t('letters.regenerated') }));
+  const [changeEnclosure] = useAsyncAction(async (enclosureId: EnclosureId) =>
+    onChange(await dispatch(toggleEnclosure(appealId, enclosureId, letter))),
+  );
+
+  const handleRegenerateParameter = useEffectEvent(() => {
+    navigation.setParams({ shouldRegenerate: false });
+    regenerate();
+  });
+  useEffect(() => {
+    if (shouldRegenerate) {
+      handleRegenerateParameter();
+    }
+  }, [shouldRegenerate]);
+
+  return (
+    <>
+      <ScreenHeader
+        title={t('letters.title')}
+        trailing={
+          editing.isEditing ? (
+            <TextButton label={t('letters.actions.done')} onPress={editing.finishEditing} />
+          ) : (
+            <>
+              <TextButton label={t('common.actions.edit')} onPress={editing.startEditing} />
+              <LetterMenu
+                versions={versions}
+                onRegenerate={regenerateWithToast}
+                onReviewAnswers={() => navigation.navigate('Wizard', { appealId })}
+                onOpenVersion={letterVersionId =>
+                  navigation.push('Letter', { appealId, letterVersionId })
+                }
+              />
+            </>
+          )
+        }
+      />
+      {editing.isEditing ? (
+        <LetterEditor initialBody={letter.body} onChangeBody={editing.changeBody} />
+      ) : (
+        <LetterScrollView>
+          <LetterBanners appeal={appeal} letter={letter} onRegenerate={regenerateWithToast} />
+          <EnclosureChecklist enclosures={getEnclosures(appeal)} onToggle={changeEnclosure} />
+          <LetterCaption
+            text={
+              savedVersion
+                ? joinDetails(
+                    t('letters.version', { version: savedVersion.version }),
+                    describeLetterVersion(savedVersion),
+                  )
+                : t('letters.notSaved')
+            }
+          />
+          <LetterPaper body={letter.body} />
+        </LetterScrollView>
+      )}
+      <LetterFooter {...footerProps} />
+    </>
+  );
+};

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import { useCallback } from 'react';
+import type { LoadedRow } from '../../features/database/tables';
+import { describeLetterVersion } from '../../features/letters/describeLetterVersion';
+import { selectCurrentLetterVersion } from '../../features/letters/letterSelectors';
+import { loadLetterVersionBody } from '../../features/letters/versionThunks';
+import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import { t } from '../../shared/i18n/translate';
+import type { RootScreenProps } from '../../shared/navigation/routes';
+import { Banner } from '../../shared/ui/Banner';
+import { ScreenHeader } from '../../shared/ui/screen/ScreenHeader';
+import { LetterCaption } from '../../widgets/letters/LetterCaption';
+import { LetterFooter } from '../../widgets/letters/LetterFooter';
+import { LetterPaper } from '../../widgets/letters/LetterPaper';
+import { LetterPlaceholder } from '../../widgets/letters/LetterPlaceholder';
+import { LetterScrollView } from '../../widgets/letters/LetterScrollView';
+import { useLoadOnFocus } from './useLoadOnFocus';
+import { useShareLetterVersion } from './useShareLetterVersion';
+
+type StoredLetterProps = { letterVersion: LoadedRow<'letterVersions'> };
+
+/** One stored version, which can be read and exported but never changed. */
+export const StoredLetter = ({ letterVersion }: StoredLetterProps) => {
+  const { id, appealId, version } = letterVersion;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<RootScreenProps<'Letter'>['navigation']>();
+  const isCurrent = useAppSelector(state => selectCurrentLetterVersion(state, appealId)?.id === id);
+  const [shareVersion, isExporting] = useShareLetterVersion();
+  const { loadState, reload } = useLoadOnFocus(
+    useCallback(() => dispatch(loadLetterVersionBody(id)), [id, dispatch]),
+  );
+
+  const openCurrentLetter = () => {
+    if (navigation.getState().routes.at(-2)?.name === 'Letter') {
+      navigation.goBack();
+    } else {
+      navigation.replace('Letter', { appealId });
+    }
+  };
+
+  return (
+    <>
+      <ScreenHeader title={t('letters.version', { version })} />
+      {loadState.status === 'loaded' ? (
+        <>
+          <LetterScrollView>
+            <Banner
+              icon={History}
+              message={
+                isCurrent ? t('letters.storedVersion.latest') : t('letters.storedVersion.earlier')
+              }
+              actions={[{ label: t('letters.storedVersion.action'), onPress: openCurrentLetter }]}
+            />
+            <LetterCaption text={describeLetterVersion(letterVersion)} />
+            <LetterPaper body={loadState.value} />
+          </LetterScrollView>
+          <LetterFooter onExport={() => shareVersion(id)} isExporting={isExporting} />
+        </>
+      ) : (
+        <LetterPlaceholder hasFailed={loadState.status === 'failed'} onRetry={reload} />
+      )}
+    </>
+  );
+};

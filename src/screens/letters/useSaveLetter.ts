@@ -1,0 +1,39 @@
+import { getLetterError } from '../../features/letters/letterText';
+import { saveLetterVersion } from '../../features/letters/versionThunks';
+import { useAppDispatch } from '../../features/store/hooks';
+import { t } from '../../shared/i18n/translate';
+import { useToast } from '../../shared/ui/overlay/ToastProvider';
+import { useAsyncAction } from '../../shared/ui/useAsyncAction';
+import type { useLetterEditing } from './useLetterEditing';
+import { useShareLetterVersion } from './useShareLetterVersion';
+
+/** Save and Export are one action, so that tapping both cannot record the same text twice. */
+export const useSaveLetter = (appealId: string, editing: ReturnType<typeof useLetterEditing>) => {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const [shareVersion, isExporting] = useShareLetterVersion();
+
+  const [submit, isPending] = useAsyncAction(async (intent: 'save' | 'export') => {
+    const letter = editing.getLatestLetter();
+    if (getLetterError(letter.body)) {
+      // The editor shows the error beside the text.
+      editing.startEditing();
+      return;
+    }
+    editing.finishEditing();
+    const { letterVersionId, isReused } = await dispatch(saveLetterVersion(appealId, letter));
+    editing.clearWriteFailure();
+    if (intent === 'export') {
+      await shareVersion(letterVersionId);
+    } else {
+      showToast({ message: isReused ? t('letters.alreadySaved') : t('letters.saved') });
+    }
+  });
+
+  return {
+    onSave: () => submit('save'),
+    onExport: () => submit('export'),
+    isSaving: isPending && !isExporting,
+    isExporting,
+  };
+};

@@ -1,0 +1,51 @@
+import Share from 'lucide-react-native/icons/share';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../shared/i18n/translate';
+import { spacing } from '../../shared/theme/metrics';
+import { createThemedStyles } from '../../shared/theme/useTheme';
+import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
+import { EqualRow } from '../../shared/ui/EqualRow';
+
+type LetterFooterProps = {
+  onExport: () => void;
+  isExporting: boolean;
+  /** Omit for a stored version. */
+  onSave?: () => void;
+  isSaving?: boolean;
+};
+
+export const LetterFooter = ({ onExport, isExporting, onSave, isSaving }: LetterFooterProps) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>
+      <AppText variant="caption" color="neutral" maxFontSizeMultiplier={1.2} isCentered>
+        {t('letters.notAdvice')}
+        {/* Android's share sheet does not always offer Print. */}
+        {Platform.OS === 'android' && `\n${t('letters.androidPrinting')}`}
+      </AppText>
+      <EqualRow>
+        {onSave && (
+          <Button
+            label={t('letters.actions.saveVersion')}
+            variant="tinted"
+            onPress={onSave}
+            isBusy={isSaving}
+          />
+        )}
+        <Button
+          label={t('letters.actions.exportPdf')}
+          icon={Share}
+          onPress={onExport}
+          isBusy={isExporting}
+        />
+      </EqualRow>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  footer: { gap: spacing.sm, padding: spacing.md, backgroundColor: colors.card },
+}));

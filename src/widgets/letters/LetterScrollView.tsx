@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../shared/theme/metrics';
+
+type LetterScrollViewProps = { children: ReactNode };
+
+export const LetterScrollView = ({ children }: LetterScrollViewProps) => (
+  // Focusable, so that a keyboard can scroll a letter that contains no control.
+  <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    {children}
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },
+});
