@@ -1,9 +1,18 @@
 import type { Database as Connection, SqlJsStatic } from 'sql.js';
 import type { Database, SqlRow } from '../../src/shared/services/database';
+import { assertPortableSql } from './assertPortableSql';
 
 export type FakeDatabase = Database & { exportFile(): Uint8Array };
 
-/** Real SQLite in memory. `file` is the content of an existing database. */
+const rollBack = (connection: Connection): void => {
+  try {
+    connection.run('ROLLBACK');
+  } catch {
+    // SQLite has already rolled back.
+  }
+};
+
+/** Real SQLite in memory, limited to SQL that phones accept. `file` is an existing database. */
 export const createFakeDatabase = (sqlJs: SqlJsStatic, file?: Uint8Array): FakeDatabase => {
   let connection: Connection = new sqlJs.Database(file);
 
@@ -12,6 +21,7 @@ export const createFakeDatabase = (sqlJs: SqlJsStatic, file?: Uint8Array): FakeD
 
   return {
     async query(sql, parameters) {
+      assertPortableSql({ sql, parameters });
       const [{ columns, values } = { columns: [], values: [] }] = getConnection().exec(
         sql,
         parameters,
@@ -23,12 +33,13 @@ export const createFakeDatabase = (sqlJs: SqlJsStatic, file?: Uint8Array): FakeD
       });
     },
     async executeBatch(statements) {
+      statements.forEach(assertPortableSql);
       getConnection().run('BEGIN');
       try {
         statements.forEach(({ sql, parameters }) => connection.run(sql, parameters));
         connection.run('COMMIT');
       } catch (error) {
-        connection.run('ROLLBACK');
+        rollBack(connection);
         throw error;
       }
     },
