@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -41,9 +40,14 @@ export const addCalendarDays = (date: CalendarDate, dayCount: number): CalendarD
 export const addCalendarMonths = (date: CalendarDate, monthCount: number): CalendarDate =>
   toCalendarDate(addMonths(toLocalInstant(date), monthCount));
 
-/** Negative when `endDate` precedes `startDate`. */
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+/**
+ * Negative when `endDate` precedes `startDate`. `Date.UTC` only numbers the two days: it needs no
+ * time zone lookup, which matters because the supply calculation calls this once per payment.
+ */
 export const countDaysBetween = (startDate: CalendarDate, endDate: CalendarDate): number =>
-  differenceInCalendarDays(toLocalInstant(endDate), toLocalInstant(startDate));
+  (Date.UTC(...splitDate(endDate)) - Date.UTC(...splitDate(startDate))) / MILLISECONDS_PER_DAY;
 
 const displayPatterns = {
   full: 'EEEE, MMMM d, yyyy',
@@ -60,3 +64,6 @@ export const formatDate = (
   date: CalendarDate,
   style: keyof typeof displayPatterns = 'medium',
 ): string => format(toLocalInstant(date), displayPatterns[style]);
+
+export const formatMonth = (month: CalendarMonth, style: 'monthYear' | 'month'): string =>
+  formatDate(`${month}-01`, style);

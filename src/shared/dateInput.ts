@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { type CalendarDate, formatDate, isCalendarDate, toLocalInstant } from './calendarDate';
+import { normalizeDigits } from './normalizeDigits';
 
 export type DateInputError = 'empty' | 'unreadable' | 'nonexistent';
 type DateInputPattern = 'MM/dd/yyyy' | 'dd/MM/yyyy' | 'yyyy-MM-dd';
@@ -34,7 +35,7 @@ const findMonthNumber = (word: string): string | undefined =>
 
 const splitTokens = (text: string, pattern: DateInputPattern): string[] => {
   const unseparatedDigits =
-    pattern === 'yyyy-MM-dd' ? /^(\d{4})(\d\d)(\d\d)$/ : /^(\d\d)(\d\d)(\d{4})$/;
+    pattern === 'yyyy-MM-dd' ? /^(\d{4})(\d\d)(\d\d)$/ : /^(\d\d)(\d\d)(\d{4}|\d\d)$/;
   const withoutOrdinals = text.replace(/(\d)(st|nd|rd|th)\b/, '$1');
   return text.match(unseparatedDigits)?.slice(1) ?? withoutOrdinals.split(/[\s/.,-]+/);
 };
@@ -64,7 +65,7 @@ export const parseDateInput = (
   text: string,
   locale: string,
 ): { date: CalendarDate } | { error: DateInputError } => {
-  const normalizedText = text.trim().toLowerCase();
+  const normalizedText = normalizeDigits(text).trim().toLowerCase();
   if (normalizedText === '') {
     return { error: 'empty' };
   }

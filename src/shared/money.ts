@@ -1,3 +1,5 @@
+import { normalizeDigits } from './normalizeDigits';
+
 export const MAX_AMOUNT_CENTS = 100_000_000;
 
 /** Every currency here has two decimal digits, so amounts are always integer cents. */
@@ -50,7 +52,7 @@ export const parseAmountCents = (
   text: string,
   locale: string,
 ): { amountCents: number } | { error: AmountError } => {
-  const numberText = text.trim().replace(CURRENCY_AFFIX, '').trim();
+  const numberText = normalizeDigits(text).trim().replace(CURRENCY_AFFIX, '').trim();
   if (numberText === '') {
     return { error: 'empty' };
   }

@@ -1,13 +1,11 @@
 import { addCalendarMonths, type CalendarDate, getCalendarYear } from '../../shared/calendarDate';
 import type { Plan } from '../plans/plan';
 import type { Payment } from './payment';
-import { sumAmountCents } from './paymentTotals';
+import { type Spending, summarizeSpending } from './paymentTotals';
 
-export type PlanYearSpending = {
+export type PlanYearSpending = Spending & {
   /** The first day of the current plan year. */
   startDate: CalendarDate;
-  totalCents: number;
-  paymentCount: number;
 };
 
 /** Returns the latest anniversary of `planYearStart` that is on or before `today`. */
@@ -29,9 +27,5 @@ export const calculatePlanYearSpending = (
   const planYearPayments = payments.filter(
     ({ planId, fillDate }) => planId === plan.id && fillDate >= startDate,
   );
-  return {
-    startDate,
-    totalCents: sumAmountCents(planYearPayments),
-    paymentCount: planYearPayments.length,
-  };
+  return { startDate, ...summarizeSpending(planYearPayments) };
 };

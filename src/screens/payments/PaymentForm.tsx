@@ -1,0 +1,114 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, View } from 'react-native';
+import type { Payment } from '../../features/payments/payment';
+import type { PaymentDraft } from '../../features/payments/paymentForm';
+import { selectPharmacies } from '../../features/payments/paymentSuggestions';
+import { deletePayment, restorePayment } from '../../features/payments/paymentThunks';
+import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import {
+  selectCurrency,
+  selectPlans,
+  selectPrescriptions,
+  selectToday,
+} from '../../features/store/selectors';
+import { t } from '../../shared/i18n/translate';
+import { spacing } from '../../shared/theme/metrics';
+import { useIsLargeText } from '../../shared/theme/useTheme';
+import { Button } from '../../shared/ui/Button';
+import { IconButton } from '../../shared/ui/IconButton';
+import { useToast } from '../../shared/ui/overlay/ToastProvider';
+import { Screen } from '../../shared/ui/screen/Screen';
+import { ScreenHeader } from '../../shared/ui/screen/ScreenHeader';
+import { ScrollBody } from '../../shared/ui/screen/ScrollBody';
+import { useAsyncAction } from '../../shared/ui/useAsyncAction';
+import { PaymentFormFields } from '../../widgets/payments/PaymentFormFields';
+import { usePaymentForm } from './usePaymentForm';
+
+type PaymentFormProps = { draft: PaymentDraft; editedPayment?: Payment };
+
+export const PaymentForm = ({ draft, editedPayment }: PaymentFormProps) => {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const isLargeText = useIsLargeText();
+  const prescriptions = useAppSelector(selectPrescriptions);
+  const plans = useAppSelector(selectPlans);
+  const pharmacies = useAppSelector(selectPharmacies);
+  const today = useAppSelector(selectToday);
+  const currency = useAppSelector(selectCurrency);
+  const { control, locale, isSubmitting, applyPrescription, savePayment, close } = usePaymentForm(
+    draft,
+    editedPayment,
+  );
+
+  const [undoDeletion] = useAsyncAction(async (payment: Payment) => {
+    await dispatch(restorePayment(payment));
+    showToast({ message: t('payments.editor.restored') });
+  }, t('payments.editor.restoreFailed'));
+
+  const [deleteWithUndo] = useAsyncAction(async (payment: Payment) => {
+    await dispatch(deletePayment(payment.id));
+    showToast({
+      message: t('payments.editor.deleted'),
+      action: { label: t('common.actions.undo'), onPress: () => undoDeletion(payment) },
+    });
+    close();
+  });
+
+  const addAnotherButton = !editedPayment && (
+    <Button
+      variant="tinted"
+      label={t('payments.editor.saveAndAdd')}
+      onPress={() => savePayment({ shouldAddAnother: true })}
+    />
+  );
+
+  return (
+    <Screen background="card">
+      <ScreenHeader
+        title={t(editedPayment ? 'payments.editor.editTitle' : 'payments.log')}
+        trailing={
+          editedPayment && (
+            <IconButton
+              icon={Trash}
+              color="error"
+              label={t('payments.editor.delete')}
+              onPress={() => deleteWithUndo(editedPayment)}
+            />
+          )
+        }
+      />
+      <ScrollBody
+        contentStyle={styles.fields}
+        footer={
+          <View style={styles.buttons}>
+            {!isLargeText && addAnotherButton}
+            <Button
+              label={t('common.actions.save')}
+              isBusy={isSubmitting}
+              onPress={() => savePayment({ shouldAddAnother: false })}
+              style={styles.saveButton}
+            />
+          </View>
+        }
+      >
+        <PaymentFormFields
+          control={control}
+          prescriptions={prescriptions}
+          plans={plans}
+          pharmacies={pharmacies}
+          today={today}
+          locale={locale}
+          currency={currency}
+          onPrescriptionChange={applyPrescription}
+        />
+        {isLargeText && addAnotherButton}
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  saveButton: { flex: 1 },
+});

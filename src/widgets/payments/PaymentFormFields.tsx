@@ -1,0 +1,128 @@
+import type { Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import type { PaymentFields, PaymentFormValues } from '../../features/payments/paymentForm';
+import type { Plan } from '../../features/plans/plan';
+import { isPrescriptionActive, type Prescription } from '../../features/prescriptions/prescription';
+import { formatPrescriptionLabel } from '../../features/prescriptions/prescriptionLabel';
+import type { CalendarDate } from '../../shared/calendarDate';
+import { t } from '../../shared/i18n/translate';
+import { type Currency, formatAmountInput } from '../../shared/money';
+import { joinDetails } from '../../shared/text';
+import { spacing } from '../../shared/theme/metrics';
+import { AppText } from '../../shared/ui/AppText';
+import { EqualRow } from '../../shared/ui/EqualRow';
+import {
+  FormChoiceField,
+  FormDateField,
+  FormTextField,
+  FormToggleRow,
+} from '../../shared/ui/form/formFields';
+import { inputPresets } from '../../shared/ui/form/inputPresets';
+import type { Option } from '../../shared/ui/option';
+import { PharmacyField } from './PharmacyField';
+
+/** Lists active prescriptions first. */
+const buildPrescriptionOptions = (prescriptions: Prescription[], today: CalendarDate) => {
+  const buildOptions = (isActive: boolean, description?: string): Option<string>[] =>
+    prescriptions
+      .filter(row => isPrescriptionActive(row, today) === isActive)
+      .map(row => ({ value: row.id, label: formatPrescriptionLabel(row), description }));
+  return [...buildOptions(true), ...buildOptions(false, t('payments.editor.ended'))];
+};
+
+const buildPlanOptions = (plans: Plan[]): Option<string | null>[] => [
+  ...plans.map(plan => ({ value: plan.id, label: joinDetails(plan.insurer, plan.planName) })),
+  { value: null, label: t('payments.editor.noPlan') },
+];
+
+type PaymentFormFieldsProps = {
+  control: Control<PaymentFormValues, unknown, PaymentFields>;
+  prescriptions: Prescription[];
+  plans: Plan[];
+  pharmacies: string[];
+  today: CalendarDate;
+  locale: string;
+  currency: Currency;
+  onPrescriptionChange: (prescriptionId: string) => void;
+};
+
+export const PaymentFormFields = ({
+  control,
+  prescriptions,
+  plans,
+  pharmacies,
+  today,
+  locale,
+  currency,
+  onPrescriptionChange,
+}: PaymentFormFieldsProps) => (
+  <>
+    <FormChoiceField
+      control={control}
+      name="prescriptionId"
+      label={t('payments.editor.prescription')}
+      presentation="sheet"
+      options={buildPrescriptionOptions(prescriptions, today)}
+      onValueChange={onPrescriptionChange}
+    />
+    <FormTextField
+      control={control}
+      name="amountCents"
+      label={t('payments.editor.amount')}
+      placeholder={formatAmountInput(0, locale)}
+      trailing={
+        <AppText variant="label" color="neutral" style={styles.currency}>
+          {currency}
+        </AppText>
+      }
+      {...inputPresets.amount}
+    />
+    <EqualRow>
+      <FormDateField
+        control={control}
+        name="fillDate"
+        label={t('payments.editor.fillDate')}
+        locale={locale}
+        maxDate={today}
+      />
+      <FormTextField
+        control={control}
+        name="daysSupply"
+        label={t('payments.editor.daysSupply')}
+        {...inputPresets.dayCount}
+      />
+    </EqualRow>
+    <PharmacyField control={control} pharmacies={pharmacies} />
+    <FormToggleRow
+      control={control}
+      name="savingsCardUsed"
+      role="switch"
+      label={t('payments.editor.savingsCardUsed')}
+    />
+    <FormTextField
+      control={control}
+      name="strength"
+      label={t('payments.editor.strength')}
+      isOptional
+      {...inputPresets.literal}
+    />
+    {plans.length > 0 && (
+      <FormChoiceField
+        control={control}
+        name="planId"
+        label={t('payments.editor.plan')}
+        presentation="sheet"
+        options={buildPlanOptions(plans)}
+      />
+    )}
+    <FormTextField
+      control={control}
+      name="note"
+      label={t('payments.editor.note')}
+      isOptional
+      {...inputPresets.paragraph}
+    />
+  </>
+);
+
+const styles = StyleSheet.create({ currency: { paddingRight: spacing.lg } });
