@@ -13,7 +13,7 @@ export type FollowUpItem = DatedItem & {
   followUp: FollowUp;
   appeal: Appeal | undefined;
 };
-type RenewalItem = DatedItem & { kind: 'renewal'; prescription: Prescription };
+export type RenewalItem = DatedItem & { kind: 'renewal'; prescription: Prescription };
 
 export type DeadlineItem = FilingItem | FollowUpItem | RenewalItem;
 

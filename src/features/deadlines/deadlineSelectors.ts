@@ -1,11 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { Appeal } from '../appeals/appeal';
 import {
   selectAppeals,
   selectFollowUps,
+  selectLetterVersions,
   selectPrescriptions,
   selectToday,
 } from '../store/selectors';
+import type { RootState } from '../store/store';
 import { compareByDate, listDeadlineItems, listFollowUpItems } from './deadlineItem';
+import { buildMonthSections, buildUpcomingSections } from './deadlineSections';
 
 export const selectDeadlineItems = createSelector(
   [selectAppeals, selectFollowUps, selectPrescriptions, selectToday],
@@ -13,7 +17,7 @@ export const selectDeadlineItems = createSelector(
 );
 
 /** Latest due date first. */
-export const selectCompletedItems = createSelector(
+const selectCompletedItems = createSelector(
   [selectFollowUps, selectAppeals],
   (followUps, appeals) =>
     listFollowUpItems(
@@ -23,3 +27,16 @@ export const selectCompletedItems = createSelector(
       .sort(compareByDate)
       .reverse(),
 );
+
+export const selectUpcomingSections = createSelector(
+  [selectDeadlineItems, selectToday],
+  buildUpcomingSections,
+);
+
+export const selectCompletedSections = createSelector([selectCompletedItems], buildMonthSections);
+
+/** True if the level that awaits filing has its letter. */
+export const selectIsReadyToSubmit = (state: RootState, { id, status, level }: Appeal): boolean =>
+  status === 'escalated'
+    ? selectLetterVersions(state).some(letter => letter.appealId === id && letter.level === level)
+    : status === 'ready';

@@ -1,5 +1,6 @@
 import { type CalendarDate, formatDate } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
+import { getLetterLevel } from '../letters/letterLevel';
 import { type DeadlineItem, isFollowUpPending } from './deadlineItem';
 import { type DueStatus, getDueStatus } from './dueStatus';
 
@@ -8,7 +9,7 @@ const joinParts = (...parts: (string | undefined)[]): string => parts.filter(Boo
 export const getDeadlineTitle = (item: DeadlineItem): string => {
   switch (item.kind) {
     case 'filing':
-      return t(`deadlines.filingTitles.${item.appeal.level}`);
+      return t(`deadlines.filingTitles.${getLetterLevel(item.appeal)}`);
     case 'followUp':
       return item.followUp.title;
     case 'renewal':

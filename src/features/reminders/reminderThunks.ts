@@ -1,23 +1,13 @@
-import { updateSettings } from '../settings/updateSettings';
-import { selectSettings } from '../store/selectors';
 import type { AppThunk } from '../store/store';
-import { permissionChecked, syncFailed } from './reminderSlice';
-
-/** Shows the system prompt if the user has not answered it. Never rejects. */
-export const requestReminderPermission =
-  (): AppThunk =>
-  async (dispatch, getState, { notifier }) => {
-    try {
-      dispatch(permissionChecked(await notifier.requestPermission()));
-      if (!selectSettings(getState()).hasRequestedPermission) {
-        await dispatch(updateSettings({ hasRequestedPermission: true }));
-      }
-    } catch {
-      dispatch(syncFailed());
-    }
-  };
+import { findReminderTarget, type ReminderTarget } from './reminderId';
 
 export const openNotificationSettings =
   (): AppThunk =>
   (_dispatch, _getState, { notifier }) =>
     notifier.openSystemSettings();
+
+/** Calls `listener` with the target of each tapped reminder. Returns the unsubscribe function. */
+export const subscribeToReminderPresses =
+  (listener: (target: ReminderTarget | null) => void): AppThunk<() => void> =>
+  (_dispatch, getState, { notifier }) =>
+    notifier.subscribeToPresses(id => listener(findReminderTarget(id, getState().records)));

@@ -3,10 +3,13 @@ import {
   configureStore,
   createListenerMiddleware,
   type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../../shared/services/services';
+import { startReminderListener } from '../reminders/reminderListener';
 import { reminderSlice } from '../reminders/reminderSlice';
 import { recordsReducer } from './recordsReducer';
 import { sessionSlice } from './sessionSlice';
@@ -31,9 +34,14 @@ export type AppThunk<Result = Promise<void>> = ThunkAction<
   UnknownAction
 >;
 
+type AppThunkDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+
+export type StartAppListening = TypedStartListening<RootState, AppThunkDispatch>;
+
 export const createAppStore = (services: Services) => {
   const extraArgument: ThunkExtra = { ...services, enqueueWrite: pLimit(1) };
-  const listenerMiddleware = createListenerMiddleware({ extra: extraArgument });
+  const listenerMiddleware = createListenerMiddleware<RootState, AppThunkDispatch>();
+  startReminderListener(listenerMiddleware.startListening);
   return configureStore({
     reducer: rootReducer,
     devTools: false,

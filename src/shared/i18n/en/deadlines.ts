@@ -26,6 +26,9 @@ export const deadlines = {
   actions: {
     add: 'Add follow-up',
     complete: 'Mark done',
+    markSent: 'Mark sent',
+    writeLetter: 'Write letter',
+    followUp: 'Follow up',
     renew: 'Update date',
     snooze: 'Snooze',
     reopen: 'Reopen',
@@ -74,9 +77,7 @@ export const deadlines = {
     shortcutsLabel: 'Common due dates',
     inWeeks_one: 'In 1 week',
     inWeeks_other: 'In {{count}} weeks',
-    appealLabel: 'Appeal',
-    noAppeal: 'Not tied to an appeal',
-    deniedOn: 'Denied {{date}}',
+    appealTitle: '{{drugName}} appeal',
     delete: 'Delete follow-up',
   },
 } as const;

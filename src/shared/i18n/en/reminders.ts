@@ -1,4 +1,5 @@
 export const reminders = {
+  channelName: 'Reminders',
   // A notification can be read on the lock screen, so these name no drug, insurer or follow-up.
   notifications: {
     filingTitle: 'Appeal deadline',
@@ -8,9 +9,9 @@ export const reminders = {
     followUpTitle: 'Follow-up due today',
     followUpBody: 'Open CoverTrail to see what is next.',
     renewalTitle: 'Time to plan a renewal',
-    renewalBody: 'An approval ends in {{dayCount}} days.',
+    renewalBody: 'An approval ends in {{count}} days.',
     refillTitle: 'Refill coming up',
-    refillBody: 'Your supply runs out in about {{dayCount}} days.',
+    refillBody: 'Your supply runs out in about {{count}} days.',
   },
   denied: {
     title: 'Reminders can’t reach you',
