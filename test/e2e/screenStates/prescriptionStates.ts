@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import { fillField, pressControl } from '../fixtures';
 import type { ScreenState } from './screenState';
 
-const EMPTY = { scenario: 'empty' };
 const LARGE = { scenario: 'large' };
 const EXTREME = { scenario: 'extreme' };
 
@@ -12,12 +11,7 @@ const pressControls = async (page: Page, ...names: (string | RegExp)[]) => {
   }
 };
 
-const openTab = async (page: Page) => {
-  if (page.url().includes('scenario=empty')) {
-    await pressControl(page, 'I understand');
-  }
-  await pressControl(page, 'Prescriptions', 'tab');
-};
+const openTab = (page: Page) => pressControl(page, 'Prescriptions', 'tab');
 
 /** Returns a `navigate` function that opens the tab, then presses each named button. */
 const createTabPath =
@@ -49,22 +43,27 @@ const createTypeChangePath = (label: RegExp) => async (page: Page) => {
   await pressControl(page, 'Save');
 };
 
+const createFreshInstallState = (name: string, navigate: ScreenState['navigate']): ScreenState => ({
+  name,
+  parameters: { scenario: 'empty' },
+  navigate: async page => {
+    await pressControl(page, 'I understand');
+    await navigate(page);
+  },
+});
+
 export const prescriptionStates: ScreenState[] = [
-  { name: 'prescriptions-empty', parameters: EMPTY, navigate: openTab },
+  createFreshInstallState('prescriptions-empty', openTab),
   { name: 'prescriptions-typical', navigate: openTab },
   { name: 'prescriptions-crowded', parameters: LARGE, navigate: openTab },
   { name: 'prescriptions-extreme', parameters: EXTREME, navigate: openTab },
-  {
-    name: 'prescriptions-no-payments-approval-ended',
-    parameters: EMPTY,
-    navigate: async page => {
-      await openNewPrescription(page);
-      await fillField(page, 'Drug name', 'Test drug');
-      await fillField(page, 'Approved through', '1/2/2027');
-      await pressControl(page, 'Save');
-    },
-  },
-  { name: 'prescriptions-editor-new', parameters: EMPTY, navigate: openNewPrescription },
+  createFreshInstallState('prescriptions-no-payments-approval-ended', async page => {
+    await openNewPrescription(page);
+    await fillField(page, 'Drug name', 'Test drug');
+    await fillField(page, 'Approved through', '1/2/2027');
+    await pressControl(page, 'Save');
+  }),
+  createFreshInstallState('prescriptions-editor-new', openNewPrescription),
   { name: 'prescriptions-editor-suggestions', navigate: searchSemaglutide },
   {
     name: 'prescriptions-editor-tablet-strengths',
@@ -125,7 +124,7 @@ export const prescriptionStates: ScreenState[] = [
     name: 'prescriptions-delete-dialog',
     navigate: createTabPath(/^Zepbound.*Active/, 'Delete prescription'),
   },
-  { name: 'plans-empty', parameters: EMPTY, navigate: openPlans },
+  createFreshInstallState('plans-empty', openPlans),
   { name: 'plans-typical', navigate: openPlans },
   { name: 'plans-crowded', parameters: LARGE, navigate: openPlans },
   { name: 'plans-extreme', parameters: EXTREME, navigate: openPlans },
