@@ -30,12 +30,13 @@ describe.each(Object.entries(colorsByScheme))('%s theme', (_scheme, colors) => {
     expectReadable(colors[tone], [colors.page, colors.card, colors.field, colors.tints[tone]]);
   });
 
-  it('has 4.5:1 for onFill text on every fill and button gradient stop', () => {
+  it('has 4.5:1 for onFill text on every fill and gradient stop that carries it', () => {
     expectReadable(colors.onFill, [
       colors.accentFill,
       colors.errorFill,
       colors.successFill,
       ...colors.gradients.button,
+      ...colors.gradients.header.slice(0, 2),
     ]);
   });
 

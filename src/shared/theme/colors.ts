@@ -17,6 +17,7 @@ const lightColors = {
   errorFill: '#D00909',
   successFill: '#4A7400',
   chartBar: '#B7D9F8',
+  chartSeries: ['#238EEB', '#8C5CDA', '#00BE9E', '#FFB566'],
   glow: '#FAC0FF',
   paper: '#FFFFFF',
 
@@ -40,7 +41,7 @@ const lightColors = {
   } satisfies Record<Tone, string>,
 
   gradients: {
-    header: ['#7A3FD8', '#2F86E0', '#A98BF2'],
+    header: ['#7A3FD8', '#2470D0', '#A98BF2'],
     button: ['#8C5CDA', '#2079C7', '#8C5CDA'],
     progress: ['#8C5CDA', '#238EEB'],
   },

@@ -4,6 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 const endpointsByDirection = {
   right: { x1: 0, y1: 0, x2: 1, y2: 0 },
+  down: { x1: 0, y1: 0, x2: 0, y2: 1 },
   downRight: { x1: 0, y1: 0, x2: 1, y2: 1 },
   upRight: { x1: 0, y1: 1, x2: 1, y2: 0 },
 };

@@ -48,8 +48,10 @@ export const useFormScreen = <Values extends FieldValues, Output>({
   });
 
   const close: CloseForm = (navigate = navigation.goBack) => {
-    isClosedRef.current = true;
-    navigate();
+    if (!isClosedRef.current) {
+      isClosedRef.current = true;
+      navigate();
+    }
   };
 
   const [submit, isSubmitting] = useAsyncAction(async () => {

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
+import { useIsLargeText } from '../../theme/useTheme';
+import type { Action } from '../action';
 import { Button, type ButtonVariant } from '../Button';
+import { EqualRow } from '../EqualRow';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollBody } from './ScrollBody';
@@ -14,6 +17,9 @@ type FormScreenProps = {
   isSubmitting: boolean;
   submitLabel?: string;
   submitVariant?: ButtonVariant;
+  headerTrailing?: ReactNode;
+  /** Sits beside the submit button, or after the fields when text is large. */
+  secondaryAction?: Action;
 };
 
 export const FormScreen = ({
@@ -23,24 +29,32 @@ export const FormScreen = ({
   isSubmitting,
   submitLabel = t('common.actions.save'),
   submitVariant,
-}: FormScreenProps) => (
-  <Screen background="card">
-    <ScreenHeader title={title} />
-    <ScrollBody
-      contentStyle={styles.content}
-      footer={
-        <Button
-          label={submitLabel}
-          variant={submitVariant}
-          onPress={onSubmit}
-          isBusy={isSubmitting}
-        />
-      }
-    >
-      {children}
-    </ScrollBody>
-  </Screen>
-);
+  headerTrailing,
+  secondaryAction,
+}: FormScreenProps) => {
+  const isLargeText = useIsLargeText();
+  const secondaryButton = secondaryAction && <Button variant="tinted" {...secondaryAction} />;
+  const footer = (
+    <EqualRow>
+      {!isLargeText && secondaryButton}
+      <Button
+        label={submitLabel}
+        variant={submitVariant}
+        onPress={onSubmit}
+        isBusy={isSubmitting}
+      />
+    </EqualRow>
+  );
+  return (
+    <Screen background="card">
+      <ScreenHeader title={title} trailing={headerTrailing} />
+      <ScrollBody contentStyle={styles.content} footer={footer}>
+        {children}
+        {isLargeText && secondaryButton}
+      </ScrollBody>
+    </Screen>
+  );
+};
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
