@@ -15,6 +15,8 @@ export const timestampColumn = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check(text => !Number.isNaN(Date.parse(text))),
+  // Timestamps sort as strings, so an offset is converted to UTC.
+  v.transform(text => new Date(text).toISOString()),
 );
 
 export const createIntegerColumn = (minimum: number, maximum: number) =>
