@@ -25,6 +25,11 @@ it('states both deadlines for one appeal', async () => {
   expect(message).toContain('from May 30, 2027 to Feb 4, 2027');
 });
 
+it('says when the new deadline has passed', async () => {
+  const { message } = await buildDialog('medicare_part_d', [{ denialDate: '2026-09-01' }]);
+  expect(message).toContain('to Nov 5, 2026, which has passed.');
+});
+
 it('states the earliest new deadline for several appeals', async () => {
   const { message } = await buildDialog('tricare', [
     { denialDate: '2027-01-01' },

@@ -6,7 +6,7 @@ import { type Appeal, isAppealUnsent } from '../appeals/appeal';
 import { buildDenialWindowUpdate } from '../appeals/appealChanges';
 import { calculateDeadline, getDefaultWindowDays } from '../appeals/deadline';
 import type { Change } from '../database/change';
-import { selectAppeals, selectPlansById } from '../store/selectors';
+import { selectAppeals, selectPlansById, selectToday } from '../store/selectors';
 import type { RootState } from '../store/store';
 import type { Plan } from './plan';
 
@@ -53,13 +53,17 @@ export const buildTypeChangeDialog = (state: RootState, plan: Plan): DialogOptio
       confirmLabel: t('plans.windows.savePlan'),
     };
   }
+  const newDeadline = calculateDeadline(earliestAppeal.denialDate, windowDays);
   return {
     title: t('plans.windows.title', { count }),
     message: t('plans.windows.message', {
       count,
       windowDays,
       oldDeadline: formatDate(earliestAppeal.deadline),
-      newDeadline: formatDate(calculateDeadline(earliestAppeal.denialDate, windowDays)),
+      newDeadline:
+        newDeadline < selectToday(state)
+          ? t('plans.windows.passedDate', { date: formatDate(newDeadline) })
+          : formatDate(newDeadline),
     }),
     confirmLabel: t('plans.windows.update'),
     alternativeLabel: t('plans.windows.keep', { count }),

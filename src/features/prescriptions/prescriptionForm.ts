@@ -1,3 +1,4 @@
+import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import type { CalendarDate } from '../../shared/calendarDate';
 import { formatDateInput } from '../../shared/dateInput';
@@ -39,8 +40,12 @@ export const createPrescriptionFormSchema = (locale: string) =>
   );
 
 type PrescriptionFormSchema = ReturnType<typeof createPrescriptionFormSchema>;
-export type PrescriptionFormValues = v.InferInput<PrescriptionFormSchema>;
-export type PrescriptionFormOutput = v.InferOutput<PrescriptionFormSchema>;
+type PrescriptionFormValues = v.InferInput<PrescriptionFormSchema>;
+export type PrescriptionForm = UseFormReturn<
+  PrescriptionFormValues,
+  unknown,
+  v.InferOutput<PrescriptionFormSchema>
+>;
 
 /** A new prescription starts `today`, and takes the user's plan if there is exactly one. */
 export const buildPrescriptionFormValues = (

@@ -96,6 +96,18 @@ describe('a new prescription', () => {
     expect(prescriptions).toMatchObject([{ drugName: 'Test drug', planId: plans[0].id }]);
   });
 
+  it('clears the date order error when the start date is corrected', async () => {
+    await openEditor('Add a prescription');
+    await fillField('Drug name', 'Test drug');
+    await fillField('End date', '6/1/2026');
+    await pressControl('Save');
+    const orderError = screen.getByText('The end date cannot be before the start date.');
+
+    await fillField('Start date', '1/1/2026');
+
+    expect(orderError).not.toBeOnTheScreen();
+  });
+
   it('keeps the form when the write fails', async () => {
     const services = await openEditor('Add a prescription');
     await fillField('Drug name', 'Test drug');
@@ -180,7 +192,7 @@ describe('a stored prescription', () => {
 
       await pressControl('Delete prescription');
 
-      expect(screen.getByText('It has no payments. This cannot be undone.')).toBeOnTheScreen();
+      expect(screen.getByText('It has no payments.')).toBeOnTheScreen();
       expect(screen.queryByText('End it instead')).toBeNull();
     },
   );

@@ -25,14 +25,14 @@ import { formatDateInput } from '../../shared/dateInput';
 import { t } from '../../shared/i18n/translate';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';
-import { FormDateField, FormTextField } from '../../shared/ui/form/formFields';
-import { FormSection } from '../../shared/ui/form/FormSection';
+import { FormTextField } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import { useFormScreen } from '../../shared/ui/form/useFormScreen';
 import { useDialog } from '../../shared/ui/overlay/DialogProvider';
 import { useToast } from '../../shared/ui/overlay/ToastProvider';
 import { FormScreen } from '../../shared/ui/screen/FormScreen';
 import { useAsyncAction } from '../../shared/ui/useAsyncAction';
+import { DateRangeFields } from '../../widgets/prescriptions/DateRangeFields';
 import { DrugFields } from '../../widgets/prescriptions/DrugFields';
 import { InsuranceFields } from '../../widgets/prescriptions/InsuranceFields';
 
@@ -108,22 +108,7 @@ export const PrescriptionEditorScreen = ({
         {...inputPresets.properName}
         isOptional
       />
-      <FormSection title={t('prescriptions.editor.datesSection')}>
-        <FormDateField
-          control={control}
-          name="startDate"
-          label={t('prescriptions.editor.startDate')}
-          locale={locale}
-        />
-        <FormDateField
-          control={control}
-          name="endDate"
-          label={t('prescriptions.editor.endDate')}
-          hint={t('prescriptions.editor.endDateHint')}
-          locale={locale}
-          isOptional
-        />
-      </FormSection>
+      <DateRangeFields form={form} locale={locale} />
       <InsuranceFields
         control={control}
         plans={plans}

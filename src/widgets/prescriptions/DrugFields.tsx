@@ -1,23 +1,18 @@
-import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { findCatalogDrug, getCatalogFrequency } from '../../features/drugSearch/catalogLookup';
 import { FREQUENCIES } from '../../features/prescriptions/prescription';
-import type {
-  PrescriptionFormOutput,
-  PrescriptionFormValues,
-} from '../../features/prescriptions/prescriptionForm';
+import type { PrescriptionForm } from '../../features/prescriptions/prescriptionForm';
 import { t } from '../../shared/i18n/translate';
 import { FormChoiceField } from '../../shared/ui/form/formFields';
 import { DrugNameField } from './DrugNameField';
 import { StrengthField } from './StrengthField';
-
-type PrescriptionForm = UseFormReturn<PrescriptionFormValues, unknown, PrescriptionFormOutput>;
 
 const FREQUENCY_OPTIONS = FREQUENCIES.map(value => ({
   value,
   label: t(`prescriptions.frequencies.${value}`),
 }));
 
-/** Follows the catalog only when `edit` changes its answer, so a frequency set by hand stays. */
+/** Follows the catalog only when `edit` changes its answer, so a manually chosen frequency stays. */
 const applyCatalogFrequency = (
   form: PrescriptionForm,
   edit: { drugName: string } | { strength: string },

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDrugSuggestions } from '../../features/drugSearch/useDrugSuggestions';
 import type { Prescription } from '../../features/prescriptions/prescription';
 import { t } from '../../shared/i18n/translate';
@@ -44,6 +44,7 @@ export const DrugNameField = ({ onChange, ...fieldProps }: DrugNameFieldProps) =
           onSelect={({ name, rxcui }) => {
             onChange({ drugName: name, rxcui });
             clearSuggestions();
+            Keyboard.dismiss();
           }}
         />
       )}

@@ -1,11 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { Control } from 'react-hook-form';
 import type { Plan } from '../../features/plans/plan';
 import { describePlan } from '../../features/plans/planTypeOptions';
-import type {
-  PrescriptionFormOutput,
-  PrescriptionFormValues,
-} from '../../features/prescriptions/prescriptionForm';
+import type { PrescriptionForm } from '../../features/prescriptions/prescriptionForm';
 import { t } from '../../shared/i18n/translate';
 import { Button } from '../../shared/ui/Button';
 import {
@@ -18,7 +14,7 @@ import { FormSection } from '../../shared/ui/form/FormSection';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 
 type InsuranceFieldsProps = {
-  control: Control<PrescriptionFormValues, unknown, PrescriptionFormOutput>;
+  control: PrescriptionForm['control'];
   plans: Plan[];
   /** The number of earlier payments that can take the selected plan. */
   linkablePaymentCount: number;

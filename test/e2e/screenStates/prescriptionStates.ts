@@ -77,7 +77,7 @@ export const prescriptionStates: ScreenState[] = [
     name: 'prescriptions-editor-invalid',
     navigate: async page => {
       await openNewPrescription(page);
-      await fillField(page, 'End date', '1/1/2026');
+      await fillField(page, 'Start date', '2/30/2026');
       await pressControl(page, 'Save');
     },
   },

@@ -8,7 +8,7 @@ export const plans = {
     message:
       'Copy the details from your insurance card once, and they fill in every appeal letter.',
   },
-  memberId: 'ID {{memberId}}',
+  memberId: 'Member ID {{memberId}}',
   year: {
     loggedSince: 'Logged since {{date}}',
     paymentCount_zero: 'No payments',
@@ -58,6 +58,7 @@ export const plans = {
       'This kind of plan usually allows {{windowDays}} days to appeal. The deadline of your unsent appeal would move from {{oldDeadline}} to {{newDeadline}}. If your notice gives a date, go by that.',
     message_other:
       'This kind of plan usually allows {{windowDays}} days to appeal. The deadlines of {{count}} unsent appeals would change. The earliest would be {{newDeadline}}. If your notice gives a date, go by that.',
+    passedDate: '{{date}}, which has passed',
     savePlan: 'Save plan',
     update: 'Update',
     keep_one: 'Save and keep my deadline',
