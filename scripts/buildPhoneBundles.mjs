@@ -19,6 +19,7 @@ const buildBundle = (platform, bundlePath, sourceMapPath) =>
       ...['node_modules/react-native/cli.js', 'bundle', '--platform', platform],
       ...['--dev', 'false', '--minify', 'false', '--entry-file', 'index.js'],
       ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
+      ...['--assets-dest', `${OUTPUT_DIRECTORY}/${platform}-assets`],
     ],
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );

@@ -15,7 +15,7 @@ const CHANNEL_ID = 'reminders';
 const createChannel = () =>
   notifee.createChannel({
     id: CHANNEL_ID,
-    name: t('common.appName'),
+    name: t('reminders.channelName'),
     importance: AndroidImportance.DEFAULT,
     sound: 'default',
   });
