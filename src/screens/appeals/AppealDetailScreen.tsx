@@ -91,7 +91,7 @@ const AppealDetail = ({ appeal }: AppealDetailProps) => {
               message={t('appeals.detail.overdueMessage')}
             />
           )}
-          <NextStepBanner step={actions.nextStep} />
+          <NextStepBanner step={actions.nextStep} planType={appeal.planSnapshot.planType} />
           {isOpen && <ReminderBanner />}
         </View>
 

@@ -7,6 +7,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { NextStep } from '../../features/appeals/nextStep';
+import type { PlanType } from '../../features/plans/plan';
 import { t } from '../../shared/i18n/translate';
 import { Banner } from '../../shared/ui/Banner';
 
@@ -24,12 +25,16 @@ const stepIcons: Record<NextStep, LucideIcon> = {
   reopen: RotateCcw,
 };
 
-type NextStepBannerProps = { step: NextStep };
+type NextStepBannerProps = { step: NextStep; planType: PlanType };
 
-export const NextStepBanner = ({ step }: NextStepBannerProps) => (
+export const NextStepBanner = ({ step, planType }: NextStepBannerProps) => (
   <Banner
     icon={stepIcons[step]}
     title={t(`appeals.nextSteps.${step}.title`)}
-    message={t(`appeals.nextSteps.${step}.message`)}
+    message={
+      step === 'sendLetter' && planType === 'medicare_part_d'
+        ? t('appeals.nextSteps.sendLetter.partDMessage')
+        : t(`appeals.nextSteps.${step}.message`)
+    }
   />
 );

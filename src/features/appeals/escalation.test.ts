@@ -1,0 +1,18 @@
+import { buildAppeal } from '../../../dev/scenarios/buildRows';
+import { getEscalationLevels, suggestEscalationDeadline } from './escalation';
+
+const deniedAppeal = buildAppeal({ status: 'denied', decisionDate: '2027-01-08' });
+
+it('counts the suggested deadline from decisionDate', () => {
+  expect(suggestEscalationDeadline(deniedAppeal, 'external_review')).toBe('2027-05-08');
+});
+
+it('suggests no deadline after a decision by an external reviewer', () => {
+  const appeal = { ...deniedAppeal, level: 'external_review' as const };
+  expect(suggestEscalationDeadline(appeal, 'external_review')).toBeNull();
+});
+
+it('offers second_appeal only after first_appeal', () => {
+  const appeal = { ...deniedAppeal, level: 'second_appeal' as const };
+  expect(getEscalationLevels(appeal)).toEqual(['external_review', 'hearing']);
+});
