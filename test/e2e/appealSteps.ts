@@ -31,6 +31,8 @@ export const chooseMenuAction = async (page: Page, label: string) => {
 const saveForm = async (page: Page) => {
   await pressControl(page, 'Save');
   await page.getByRole('button', { name: 'More actions' }).waitFor();
+  // The toast covers the header.
+  await page.getByRole('alert').locator('..').getByRole('button', { name: 'Dismiss' }).click();
 };
 
 export const markSubmitted = async (page: Page, methodLabel: string, date?: string) => {

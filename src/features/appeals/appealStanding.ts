@@ -7,10 +7,11 @@ import { type Appeal, getCurrentSubmission, getLevelStartDate, isAwaitingDecisio
 import { getLevelLabel } from './appealLabels';
 import { getFilingDeadline } from './deadline';
 import { calculateAnswerDue } from './decisionTime';
+import { getContestedDecision } from './escalation';
 
 /** The text and progress bar of the summary card. */
 export type AppealStanding = {
-  headline?: string;
+  headline: string;
   isOverdue?: boolean;
   countdown?: { dueLabel: string; elapsedFraction: number; tone: Tone };
   caption: string;
@@ -55,7 +56,7 @@ const describeFiling = (
     },
     caption: joinDetails(
       describeLevel(appeal),
-      describeDenial(startDate),
+      appeal.level === 'first_appeal' ? describeDenial(startDate) : t('appeals.standing.lastDenial', { date: formatDate(startDate) }),
       !appeal.escalation && t('appeals.standing.window', { dayCount: appeal.appealWindowDays }),
     ),
   };
@@ -76,7 +77,7 @@ const describeSubmission = (
         : t('appeals.standing.sentDaysAgo', { count: elapsedDays }),
     countdown: answerDue
       ? {
-          dueLabel: t('appeals.standing.answerDue', { date: formatDate(answerDue.date) }),
+          dueLabel: t('appeals.standing.answerDue', { date: formatDate(answerDue.date, 'monthDay') }),
           elapsedFraction: calculateElapsedFraction(submittedAt, answerDue.date, today),
           tone: answerDue.date < today ? 'warning' : 'review',
         }
@@ -117,10 +118,12 @@ export const describeStanding = (
   if (appeal.status === 'approved') {
     return describeApproval(prescription);
   }
-  if (appeal.status === 'denied' && appeal.decisionDate) {
+  if (appeal.status === 'denied') {
+    const decision = getContestedDecision(appeal);
     return {
-      caption: joinDetails(getLevelLabel(appeal.level), describeDenial(appeal.decisionDate)),
+      headline: t('appeals.standing.denied'),
+      caption: joinDetails(getLevelLabel(decision.level), describeDenial(decision.date)),
     };
   }
-  return { caption: describeDenial(appeal.denialDate) };
+  return { headline: t('appeals.standing.withdrawn'), caption: describeDenial(appeal.denialDate) };
 };

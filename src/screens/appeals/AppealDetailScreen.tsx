@@ -109,18 +109,18 @@ const AppealDetail = ({ appeal }: AppealDetailProps) => {
           </>
         )}
 
-        <SectionHeader
-          title={t('appeals.detail.timeline')}
-          action={isOpen ? statusAction : undefined}
-        />
-        <Timeline entries={timeline} onOpenCall={actions.openCallLog} />
-
         <FollowUpSection
           appeal={appeal}
           followUps={followUps}
           today={today}
           onAdd={actions.addFollowUp}
         />
+
+        <SectionHeader
+          title={t('appeals.detail.timeline')}
+          action={isOpen ? statusAction : undefined}
+        />
+        <Timeline entries={timeline} onOpenCall={actions.openCallLog} />
 
         <SectionHeader title={t('appeals.detail.contact')} />
         <ContactCard

@@ -22,16 +22,21 @@ import { Banner } from '../../shared/ui/Banner';
 import { CardList, type CardSection } from '../../shared/ui/CardList';
 import { ChoiceChips } from '../../shared/ui/ChoiceChips';
 import { EmptyState } from '../../shared/ui/EmptyState';
+import type { Option } from '../../shared/ui/option';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { TabHeader } from '../../shared/ui/screen/TabHeader';
 import { AppealRow } from '../../widgets/appeals/AppealRow';
 
 type StatusFilter = AppealStatus | 'all';
 
-const filterOptions = [
-  { value: 'all' as const, label: t('appeals.list.all') },
-  ...APPEAL_STATUSES.map(status => ({ value: status, label: getStatusLabel(status) })),
-];
+/** Offers the statuses in use. The selected one stays after its last appeal has moved on. */
+const buildFilterOptions = (appeals: Appeal[], filter: StatusFilter): Option<StatusFilter>[] => {
+  const offeredStatuses = new Set([filter, ...appeals.map(({ status }) => status)]);
+  return [
+    { value: 'all', label: t('appeals.list.all') },
+    ...APPEAL_STATUSES.filter(status => offeredStatuses.has(status)).map(status => ({ value: status, label: getStatusLabel(status) })),
+  ];
+};
 
 const buildSections = (appeals: Appeal[], filter: StatusFilter): CardSection<Appeal>[] => {
   const matches = filter === 'all' ? appeals : appeals.filter(({ status }) => status === filter);
@@ -87,10 +92,10 @@ export const AppealsScreen = () => {
     <Screen>
       <TabHeader title={t('common.tabs.appeals')} />
       {hasAppeals && (
-        <ChoiceChips<StatusFilter>
+        <ChoiceChips
           isFilterBar
           label={t('appeals.list.filter')}
-          options={filterOptions}
+          options={buildFilterOptions(appeals, filter)}
           value={filter}
           onChange={setFilter}
         />

@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { type Appeal, getCurrentSubmission } from '../../features/appeals/appeal';
 import { getReasonTerm } from '../../features/appeals/appealLabels';
 import { getFilingDeadline, isDeadlinePassed } from '../../features/appeals/deadline';
 import { type CalendarDate, formatDate } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
+import { useIsLargeText } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { DrugTile } from '../../shared/ui/DrugTile';
 import { ListRow } from '../../shared/ui/ListRow';
@@ -30,25 +31,26 @@ type AppealRowProps = {
   onPress: (appealId: string) => void;
 };
 
-export const AppealRow = memo(({ appeal, today, hasDate, onPress }: AppealRowProps) => (
-  <ListRow
-    title={appeal.drugNameSnapshot}
-    subtitle={getReasonTerm(appeal.denialReason) + (hasDate ? `\n${describeDate(appeal)}` : '')}
-    leading={<DrugTile drugName={appeal.drugNameSnapshot} />}
-    trailing={
-      <View style={styles.status}>
-        <AppealStatusChip status={appeal.status} />
-        {isDeadlinePassed(appeal, today) && (
-          <AppText variant="chip" color="error">
-            {t('appeals.deadlinePassed')}
-          </AppText>
-        )}
-      </View>
-    }
-    onPress={() => onPress(appeal.id)}
-  />
-));
-
-const styles = StyleSheet.create({
-  status: { alignItems: 'center', gap: spacing.xs },
+export const AppealRow = memo(({ appeal, today, hasDate, onPress }: AppealRowProps) => {
+  // ListRow moves its trailing content under the title when text is large.
+  const alignItems = useIsLargeText() ? 'flex-start' : 'flex-end';
+  const reasonTerm = getReasonTerm(appeal.denialReason);
+  return (
+    <ListRow
+      title={appeal.drugNameSnapshot}
+      subtitle={hasDate ? `${reasonTerm}\n${describeDate(appeal)}` : reasonTerm}
+      leading={<DrugTile drugName={appeal.drugNameSnapshot} />}
+      trailing={
+        <View style={{ alignItems, gap: spacing.xs }}>
+          <AppealStatusChip status={appeal.status} />
+          {isDeadlinePassed(appeal, today) && (
+            <AppText variant="chip" color="error">
+              {t('appeals.deadlinePassed')}
+            </AppText>
+          )}
+        </View>
+      }
+      onPress={() => onPress(appeal.id)}
+    />
+  );
 });

@@ -18,7 +18,6 @@ export const AppealSummaryCard = ({
   <Card>
     <AppealIdentity appeal={appeal} trailing={<AppealStatusChip status={appeal.status} />} />
     <View style={styles.standing}>
-      {!!headline && (
         <View style={styles.headline}>
           <AppText
             variant={getFilingDeadline(appeal) ? 'figure' : 'heading'}
@@ -34,7 +33,6 @@ export const AppealSummaryCard = ({
             </AppText>
           )}
         </View>
-      )}
       {countdown && (
         <ProgressBar
           label={countdown.dueLabel}

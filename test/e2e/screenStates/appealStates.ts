@@ -74,11 +74,11 @@ const EXTREME = { scenario: 'extreme' };
 export const appealStates: ScreenState[] = [
   defineState('list', [openAppealsTab]),
   defineState('list-empty', startWizard.slice(0, 2), EMPTY),
-  defineState('list-no-matches', [openAppealsTab, press('Draft', 'radio')]),
+  defineState('list-no-matches', [openReady, page => markSubmitted(page, 'Fax'), press('Back')]),
   defineState('list-crowded', [openAppealsTab], { scenario: 'large' }),
   defineState('list-extreme', [openAppealsTab], EXTREME),
 
-  defineState('detail-draft', [openByStatus('Draft')], { scenario: 'large' }),
+  defineState('detail-draft', [openByStatus('Draft')], EXTREME),
   defineState('detail-ready', [openReady]),
   defineState('detail-permission-denied', [openReady], { notifications: 'denied' }),
   defineState('detail-overdue', [openReady], EXTREME),

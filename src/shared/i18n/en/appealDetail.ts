@@ -29,6 +29,9 @@ export const appealDetail = {
     sentOn: 'Sent {{date}}',
     answerDue: 'Answer due {{date}}',
     approved: 'Your appeal was approved',
+    denied: 'This appeal was denied',
+    withdrawn: 'You closed this appeal',
+    lastDenial: 'Last denial {{date}}',
     approvedThrough: 'Through {{date}}',
     authorization: 'Authorization {{authorizationNumber}}',
   },
@@ -85,8 +88,8 @@ export const appealDetail = {
       action: 'Export case summary',
     },
     reopen: {
-      title: 'Next: nothing to do',
-      message: 'This appeal is closed and sends no reminders. You can reopen it at any time.',
+      title: 'Nothing more to do',
+      message: 'It sends no more reminders. If you change your mind, you can reopen it.',
       action: 'Reopen this appeal',
     },
   },
@@ -149,7 +152,7 @@ export const appealDetail = {
   undo: {
     title: 'Undo “{{move}}”?',
     message:
-      'The appeal goes back to “{{status}}”, and anything that change saved is put back as it was.',
+      'The appeal goes back to “{{status}}”. Any details you entered with that change are removed.',
     saved: 'Status change undone',
   },
   delete: {

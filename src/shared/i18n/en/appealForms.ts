@@ -35,7 +35,7 @@ export const appealForms = {
     saved: 'Marked as approved',
   },
   escalate: {
-    intro: 'The decision notice of {{date}} says which step comes next.',
+    intro: 'Look at the decision notice dated {{date}}. It names the next step and its deadline.',
     level: 'Which step comes next?',
     deadline: 'Deadline for this step',
     suggestedHint:
