@@ -25,5 +25,7 @@ test('moves an appeal from ready to approved and lists its renewal', async ({ pa
   await pressControl(page, 'Home', 'tab');
   await pressControl(page, /^See all/);
   await expect(page.getByRole('heading', { name: 'Deadlines', exact: true })).toBeVisible();
-  await expect(page.getByRole('button', { name: /July 31, 2027 Renew your approval/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /July 31, 2027 Renew your approval/ }),
+  ).toBeVisible();
 });

@@ -1,11 +1,17 @@
 import * as v from 'valibot';
 import { buildAppeal } from '../../../dev/scenarios/buildRows';
-import { createDecisionSchema, createDenialSchema, createEscalationSchema, createSubmissionSchema } from './appealFormSchemas';
+import {
+  createDecisionSchema,
+  createDenialSchema,
+  createEscalationSchema,
+  createSubmissionSchema,
+} from './appealFormSchemas';
 
 const TODAY = '2027-01-10';
 const sentAppeal = buildAppeal({ status: 'submitted', submittedAt: '2026-12-08' });
 
-const getError = (schema: v.GenericSchema, input: unknown) => v.safeParse(schema, input).issues?.[0].message;
+const getError = (schema: v.GenericSchema, input: unknown) =>
+  v.safeParse(schema, input).issues?.[0].message;
 
 describe('submission', () => {
   const { entries } = createSubmissionSchema(buildAppeal(), 'en-US', TODAY);

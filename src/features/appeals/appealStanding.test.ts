@@ -12,7 +12,11 @@ it.each([
 });
 
 it('omits the countdown of a submitted appeal whose level has no decision time', () => {
-  const appeal = buildAppeal({ status: 'submitted', level: 'second_appeal', submittedAt: '2027-01-05' });
+  const appeal = buildAppeal({
+    status: 'submitted',
+    level: 'second_appeal',
+    submittedAt: '2027-01-05',
+  });
   expect(describeStanding(appeal, undefined, '2027-01-10')).toMatchObject({
     headline: 'Sent 5 days ago',
     countdown: undefined,

@@ -2,6 +2,7 @@ import { type CalendarDate, countDaysBetween, formatDate } from '../../shared/ca
 import { t } from '../../shared/i18n/translate';
 import { joinDetails } from '../../shared/text';
 import type { Tone } from '../../shared/theme/colors';
+import { getDueStatus } from '../deadlines/dueStatus';
 import type { Prescription } from '../prescriptions/prescription';
 import { type Appeal, getCurrentSubmission, getLevelStartDate, isAwaitingDecision } from './appeal';
 import { getLevelLabel } from './appealLabels';
@@ -17,8 +18,6 @@ export type AppealStanding = {
   caption: string;
 };
 
-const WARNING_DAY_COUNT = 14;
-
 const calculateElapsedFraction = (start: CalendarDate, end: CalendarDate, today: CalendarDate) =>
   countDaysBetween(start, today) / Math.max(countDaysBetween(start, end), 1);
 
@@ -26,17 +25,13 @@ const describeLevel = ({ level }: Appeal) => level !== 'first_appeal' && getLeve
 
 const describeDenial = (date: CalendarDate) => t('appeals.deniedOn', { date: formatDate(date) });
 
-const describeDaysLeft = (daysLeft: number): { headline: string; tone: Tone } => {
+const describeDaysLeft = (daysLeft: number): string => {
   if (daysLeft < 0) {
-    return { headline: t('appeals.deadlinePassed'), tone: 'error' };
+    return t('appeals.deadlinePassed');
   }
-  return {
-    headline:
-      daysLeft === 0
-        ? t('appeals.standing.dueToday')
-        : t('appeals.standing.daysLeft', { count: daysLeft }),
-    tone: daysLeft <= WARNING_DAY_COUNT ? 'warning' : 'accent',
-  };
+  return daysLeft === 0
+    ? t('appeals.standing.dueToday')
+    : t('appeals.standing.daysLeft', { count: daysLeft });
 };
 
 const describeFiling = (
@@ -45,18 +40,19 @@ const describeFiling = (
   today: CalendarDate,
 ): AppealStanding => {
   const startDate = getLevelStartDate(appeal);
-  const { headline, tone } = describeDaysLeft(countDaysBetween(today, deadline));
   return {
-    headline,
+    headline: describeDaysLeft(countDaysBetween(today, deadline)),
     isOverdue: deadline < today,
     countdown: {
       dueLabel: t('appeals.due', { date: formatDate(deadline) }),
       elapsedFraction: calculateElapsedFraction(startDate, deadline, today),
-      tone,
+      tone: getDueStatus(deadline, today).tone,
     },
     caption: joinDetails(
       describeLevel(appeal),
-      appeal.level === 'first_appeal' ? describeDenial(startDate) : t('appeals.standing.lastDenial', { date: formatDate(startDate) }),
+      appeal.level === 'first_appeal'
+        ? describeDenial(startDate)
+        : t('appeals.standing.lastDenial', { date: formatDate(startDate) }),
       !appeal.escalation && t('appeals.standing.window', { dayCount: appeal.appealWindowDays }),
     ),
   };
@@ -77,7 +73,9 @@ const describeSubmission = (
         : t('appeals.standing.sentDaysAgo', { count: elapsedDays }),
     countdown: answerDue
       ? {
-          dueLabel: t('appeals.standing.answerDue', { date: formatDate(answerDue.date, 'monthDay') }),
+          dueLabel: t('appeals.standing.answerDue', {
+            date: formatDate(answerDue.date, 'monthDay'),
+          }),
           elapsedFraction: calculateElapsedFraction(submittedAt, answerDue.date, today),
           tone: answerDue.date < today ? 'warning' : 'review',
         }

@@ -31,14 +31,23 @@ describe('deleteAppeal', () => {
       {
         followUps: [buildFollowUp({ appealId: APPEAL_ID, dueDate: '2027-02-01' })],
         letterVersions: [buildLetterVersion({ appealId: APPEAL_ID, pdfPath })],
-        letterDrafts: [{ id: 'draft-1', appealId: APPEAL_ID, body: 'Text', inputHash: '', isEdited: true }],
-        wizardDrafts: [{ id: 'wizard-1', appealId: APPEAL_ID, questionId: 'review', fieldValues: {} }],
+        letterDrafts: [
+          { id: 'draft-1', appealId: APPEAL_ID, body: 'Text', inputHash: '', isEdited: true },
+        ],
+        wizardDrafts: [
+          { id: 'wizard-1', appealId: APPEAL_ID, questionId: 'review', fieldValues: {} },
+        ],
       },
     );
     const { fileStorage, pdfRenderer } = context.services;
     await fileStorage.moveToDocuments(await pdfRenderer.renderPdf('Text'), pdfPath);
     await context.store.dispatch(
-      addCallLog(APPEAL_ID, { callDate: '2027-01-05', contactName: '', referenceNo: '', summary: 'Received.' }),
+      addCallLog(APPEAL_ID, {
+        callDate: '2027-01-05',
+        contactName: '',
+        referenceNo: '',
+        summary: 'Received.',
+      }),
     );
     return context;
   };
@@ -46,7 +55,10 @@ describe('deleteAppeal', () => {
   it('deletes the appeal and every child row', async () => {
     const { store, services } = await createStoreWithChildRows();
     await store.dispatch(deleteAppeal(APPEAL_ID));
-    expect(await readRecords(services.database)).toEqual({ ...EMPTY_RECORDS, settings: expect.anything() });
+    expect(await readRecords(services.database)).toEqual({
+      ...EMPTY_RECORDS,
+      settings: expect.anything(),
+    });
   });
 
   it('deletes the PDFs', async () => {

@@ -1,5 +1,10 @@
 import { buildAppeal } from '../../../dev/scenarios/buildRows';
-import { calculateDeadline, calculateNextLevelDeadline, getDefaultWindowDays, isDeadlinePassed } from './deadline';
+import {
+  calculateDeadline,
+  calculateNextLevelDeadline,
+  getDefaultWindowDays,
+  isDeadlinePassed,
+} from './deadline';
 
 describe('calculateDeadline', () => {
   it.each([

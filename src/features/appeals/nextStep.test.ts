@@ -1,7 +1,12 @@
 import { buildAppeal } from '../../../dev/scenarios/buildRows';
 import { getNextStep } from './nextStep';
 
-const NO_PROGRESS = { hasMissingAnswers: false, hasLetter: false, hasPrescription: false, hasApprovalDate: false };
+const NO_PROGRESS = {
+  hasMissingAnswers: false,
+  hasLetter: false,
+  hasPrescription: false,
+  hasApprovalDate: false,
+};
 
 it.each([
   ['draft', { hasMissingAnswers: true }, 'finishAnswers'],

@@ -1,10 +1,20 @@
 import { APPEAL_ID, createAppealStore } from '../../../test/support/createAppealStore';
 import { readRecords } from '../database/readDatabase';
 import { deletePrescription } from '../prescriptions/prescriptionThunks';
-import { approveAppeal, denyAppeal, escalateAppeal, moveAppeal, undoLastMove } from './statusThunks';
+import {
+  approveAppeal,
+  denyAppeal,
+  escalateAppeal,
+  moveAppeal,
+  undoLastMove,
+} from './statusThunks';
 import { submitAppeal } from './submissionThunks';
 
-const submission = { submittedAt: '2027-01-02', submitMethod: 'fax', confirmationNumber: null } as const;
+const submission = {
+  submittedAt: '2027-01-02',
+  submitMethod: 'fax',
+  confirmationNumber: null,
+} as const;
 const denial = { decisionDate: '2027-01-08', note: null };
 const authorization = { approvedThrough: '2027-07-31', authorizationNumber: 'AU-2' };
 const hearing = { level: 'hearing', deadline: '2027-03-01' } as const;
@@ -12,7 +22,9 @@ const hearing = { level: 'hearing', deadline: '2027-03-01' } as const;
 it('writes a StatusChange with each move', async () => {
   const { store, getRecords } = await createAppealStore({ status: 'draft' });
   await store.dispatch(moveAppeal(APPEAL_ID, 'withdrawn'));
-  expect(getRecords().statusChanges).toMatchObject([{ from: 'draft', to: 'withdrawn', isUndo: false }]);
+  expect(getRecords().statusChanges).toMatchObject([
+    { from: 'draft', to: 'withdrawn', isUndo: false },
+  ]);
 });
 
 it('rejects a move to ready without a letter version', async () => {
@@ -35,7 +47,10 @@ describe('approveAppeal', () => {
   });
 
   it('approves an appeal whose prescription was deleted', async () => {
-    const { store, getAppeal } = await createAppealStore({ status: 'submitted', prescription: null });
+    const { store, getAppeal } = await createAppealStore({
+      status: 'submitted',
+      prescription: null,
+    });
     await store.dispatch(approveAppeal(APPEAL_ID, authorization, null));
     expect(getAppeal().status).toBe('approved');
   });
@@ -48,7 +63,11 @@ describe('escalateAppeal', () => {
     await store.dispatch(escalateAppeal(APPEAL_ID, hearing));
     expect(getAppeal()).toMatchObject({
       level: 'hearing',
-      escalation: { priorLevel: 'external_review', priorDecisionDate: '2027-01-08', deadline: '2027-03-01' },
+      escalation: {
+        priorLevel: 'external_review',
+        priorDecisionDate: '2027-01-08',
+        deadline: '2027-03-01',
+      },
     });
   });
 
@@ -57,7 +76,11 @@ describe('escalateAppeal', () => {
     await store.dispatch(escalateAppeal(APPEAL_ID, hearing));
     expect(getAppeal()).toMatchObject({
       level: 'hearing',
-      escalation: { priorLevel: 'first_appeal', priorDecisionDate: '2026-12-11', deadline: '2027-03-01' },
+      escalation: {
+        priorLevel: 'first_appeal',
+        priorDecisionDate: '2026-12-11',
+        deadline: '2027-03-01',
+      },
     });
   });
 });
@@ -98,11 +121,16 @@ describe('undoLastMove', () => {
   it('writes a StatusChange of its own', async () => {
     const { store, getRecords } = await createAppealStore({ status: 'withdrawn' });
     await store.dispatch(undoLastMove(APPEAL_ID));
-    expect(getRecords().statusChanges.slice(-1)).toMatchObject([{ from: 'withdrawn', to: 'ready', isUndo: true }]);
+    expect(getRecords().statusChanges.slice(-1)).toMatchObject([
+      { from: 'withdrawn', to: 'ready', isUndo: true },
+    ]);
   });
 
   it('reverts an approval after its prescription was deleted', async () => {
-    const { store, getAppeal } = await createAppealStore({ status: 'submitted', prescription: { id: 'prescription-1' } });
+    const { store, getAppeal } = await createAppealStore({
+      status: 'submitted',
+      prescription: { id: 'prescription-1' },
+    });
     await store.dispatch(approveAppeal(APPEAL_ID, authorization, null));
     await store.dispatch(deletePrescription('prescription-1'));
     await store.dispatch(undoLastMove(APPEAL_ID));

@@ -3,7 +3,11 @@ import { getFilingDeadline } from './deadline';
 import { moveAppeal, undoLastMove } from './statusThunks';
 import { correctSubmission, submitAppeal } from './submissionThunks';
 
-const submission = { submittedAt: '2027-01-10', submitMethod: 'mail', confirmationNumber: 'C-1' } as const;
+const submission = {
+  submittedAt: '2027-01-10',
+  submitMethod: 'mail',
+  confirmationNumber: 'C-1',
+} as const;
 
 describe('submitAppeal', () => {
   it('stores the submission and moves ready to submitted', async () => {
@@ -16,28 +20,41 @@ describe('submitAppeal', () => {
     ['medicare_part_d', true, ['2027-01-17']],
     ['medicare_part_d', false, []],
     ['tricare', true, []],
-  ] as const)('for %s and shouldAddFollowUp %s adds follow-ups due %j', async (planType, shouldAddFollowUp, expected) => {
-    const { store, getRecords } = await createAppealStore({ status: 'ready', planType });
-    await store.dispatch(submitAppeal(APPEAL_ID, submission, shouldAddFollowUp));
-    expect(getRecords().followUps.map(({ dueDate }) => dueDate)).toEqual(expected);
-  });
+  ] as const)(
+    'for %s and shouldAddFollowUp %s adds follow-ups due %j',
+    async (planType, shouldAddFollowUp, expected) => {
+      const { store, getRecords } = await createAppealStore({ status: 'ready', planType });
+      await store.dispatch(submitAppeal(APPEAL_ID, submission, shouldAddFollowUp));
+      expect(getRecords().followUps.map(({ dueDate }) => dueDate)).toEqual(expected);
+    },
+  );
 
   it('rejects a draft without a letter', async () => {
     const { store } = await createAppealStore({ status: 'draft' });
-    await expect(store.dispatch(submitAppeal(APPEAL_ID, submission, false))).rejects.toThrow(RangeError);
+    await expect(store.dispatch(submitAppeal(APPEAL_ID, submission, false))).rejects.toThrow(
+      RangeError,
+    );
   });
 
   it('passes through ready for a draft that has a letter', async () => {
     const { store, getRecords } = await createAppealStore({ status: 'ready' });
     await store.dispatch(undoLastMove(APPEAL_ID));
     await store.dispatch(submitAppeal(APPEAL_ID, submission, false));
-    expect(getRecords().statusChanges.slice(-2).map(({ to }) => to)).toEqual(['ready', 'submitted']);
+    expect(
+      getRecords()
+        .statusChanges.slice(-2)
+        .map(({ to }) => to),
+    ).toEqual(['ready', 'submitted']);
   });
 
   it('stores an escalated submission beside the first one', async () => {
     const { store, getAppeal } = await createAppealStore({ status: 'escalated' });
     await store.dispatch(submitAppeal(APPEAL_ID, submission, false));
-    expect(getAppeal()).toMatchObject({ status: 'escalated', submittedAt: '2026-12-08', escalation: submission });
+    expect(getAppeal()).toMatchObject({
+      status: 'escalated',
+      submittedAt: '2026-12-08',
+      escalation: submission,
+    });
   });
 
   it('removes the filing deadline of an escalated level', async () => {
@@ -49,7 +66,9 @@ describe('submitAppeal', () => {
   it('rejects a second submission of an escalated level', async () => {
     const { store } = await createAppealStore({ status: 'escalated' });
     await store.dispatch(submitAppeal(APPEAL_ID, submission, false));
-    await expect(store.dispatch(submitAppeal(APPEAL_ID, submission, false))).rejects.toThrow(RangeError);
+    await expect(store.dispatch(submitAppeal(APPEAL_ID, submission, false))).rejects.toThrow(
+      RangeError,
+    );
   });
 });
 

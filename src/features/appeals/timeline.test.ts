@@ -11,7 +11,11 @@ const getTitles = (store: AppStore) => getTimeline(store).map(({ title }) => tit
 it('keeps the facts of each level after a later level overwrites them', async () => {
   const { store } = await createAppealStore({ status: 'escalated' });
   await store.dispatch(
-    submitAppeal(APPEAL_ID, { submittedAt: '2026-12-20', submitMethod: 'mail', confirmationNumber: 'C-2' }, false),
+    submitAppeal(
+      APPEAL_ID,
+      { submittedAt: '2026-12-20', submitMethod: 'mail', confirmationNumber: 'C-2' },
+      false,
+    ),
   );
   await store.dispatch(denyAppeal(APPEAL_ID, { decisionDate: '2027-01-08', note: null }));
   await store.dispatch(escalateAppeal(APPEAL_ID, { level: 'hearing', deadline: '2027-03-01' }));
@@ -39,15 +43,29 @@ it('lists an undone move and its undo', async () => {
 it('orders a call among the moves by callDate', async () => {
   const { store } = await createAppealStore({ status: 'submitted' });
   await store.dispatch(
-    addCallLog(APPEAL_ID, { callDate: '2026-12-06', contactName: 'Denise', referenceNo: '', summary: 'Fax it.' }),
+    addCallLog(APPEAL_ID, {
+      callDate: '2026-12-06',
+      contactName: 'Denise',
+      referenceNo: '',
+      summary: 'Fax it.',
+    }),
   );
-  expect(getTitles(store)).toEqual(['Draft started', 'Ready to send', 'Call with Denise', 'Submitted']);
+  expect(getTitles(store)).toEqual([
+    'Draft started',
+    'Ready to send',
+    'Call with Denise',
+    'Submitted',
+  ]);
 });
 
 it('keeps a backdated move after the moves that preceded it', async () => {
   const { store } = await createAppealStore({ status: 'ready' });
   await store.dispatch(
-    submitAppeal(APPEAL_ID, { submittedAt: '2026-12-01', submitMethod: 'phone', confirmationNumber: null }, false),
+    submitAppeal(
+      APPEAL_ID,
+      { submittedAt: '2026-12-01', submitMethod: 'phone', confirmationNumber: null },
+      false,
+    ),
   );
   expect(getTitles(store)).toEqual(['Draft started', 'Ready to send', 'Submitted']);
 });

@@ -2,7 +2,8 @@ import { buildAppealDataset } from '../../../test/support/createAppealStore';
 import type { Appeal, AppealStatus } from './appeal';
 import { buildStatusMove, getAvailableMoves } from './transitions';
 
-const buildAppealInStatus = (status: AppealStatus) => buildAppealDataset({ status }).appeals[0] as Appeal;
+const buildAppealInStatus = (status: AppealStatus) =>
+  buildAppealDataset({ status }).appeals[0] as Appeal;
 
 it.each([
   ['draft', ['ready', 'withdrawn']],

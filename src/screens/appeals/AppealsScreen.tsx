@@ -34,7 +34,10 @@ const buildFilterOptions = (appeals: Appeal[], filter: StatusFilter): Option<Sta
   const offeredStatuses = new Set([filter, ...appeals.map(({ status }) => status)]);
   return [
     { value: 'all', label: t('appeals.list.all') },
-    ...APPEAL_STATUSES.filter(status => offeredStatuses.has(status)).map(status => ({ value: status, label: getStatusLabel(status) })),
+    ...APPEAL_STATUSES.filter(status => offeredStatuses.has(status)).map(status => ({
+      value: status,
+      label: getStatusLabel(status),
+    })),
   ];
 };
 

@@ -18,21 +18,21 @@ export const AppealSummaryCard = ({
   <Card>
     <AppealIdentity appeal={appeal} trailing={<AppealStatusChip status={appeal.status} />} />
     <View style={styles.standing}>
-        <View style={styles.headline}>
-          <AppText
-            variant={getFilingDeadline(appeal) ? 'figure' : 'heading'}
-            color={isOverdue ? 'error' : 'text'}
-            maxFontSizeMultiplier={1.5}
-            style={styles.shrinkable}
-          >
-            {headline}
+      <View style={styles.headline}>
+        <AppText
+          variant={getFilingDeadline(appeal) ? 'figure' : 'heading'}
+          color={isOverdue ? 'error' : 'text'}
+          maxFontSizeMultiplier={1.5}
+          style={styles.shrinkable}
+        >
+          {headline}
+        </AppText>
+        {countdown && (
+          <AppText variant="caption" color="neutral" style={styles.shrinkable}>
+            {countdown.dueLabel}
           </AppText>
-          {countdown && (
-            <AppText variant="caption" color="neutral" style={styles.shrinkable}>
-              {countdown.dueLabel}
-            </AppText>
-          )}
-        </View>
+        )}
+      </View>
       {countdown && (
         <ProgressBar
           label={countdown.dueLabel}

@@ -1,10 +1,8 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
-import { getLevelLabel } from '../../features/appeals/appealLabels';
 import type { LoadedRow } from '../../features/database/tables';
-import { formatDate, toCalendarDate } from '../../shared/calendarDate';
+import { describeLetterVersion } from '../../features/letters/describeLetterVersion';
 import { t } from '../../shared/i18n/translate';
-import { joinDetails } from '../../shared/text';
 import { Card } from '../../shared/ui/Card';
 import { IconButton } from '../../shared/ui/IconButton';
 import { IconTile } from '../../shared/ui/IconTile';
@@ -25,24 +23,21 @@ export const LetterVersionList = ({ letters, onOpen, onShare }: LetterVersionLis
         leading={<IconTile icon={FileText} tone="neutral" />}
       />
     )}
-    {letters.map(({ id, version, level, createdAt }) => (
+    {letters.map(letter => (
       <ListRow
-        key={id}
-        title={t('appeals.letters.version', { version })}
-        subtitle={joinDetails(
-          formatDate(toCalendarDate(new Date(createdAt))),
-          level !== 'first_appeal' && getLevelLabel(level),
-        )}
+        key={letter.id}
+        title={t('appeals.letters.version', { version: letter.version })}
+        subtitle={describeLetterVersion(letter)}
         leading={<IconTile icon={FileText} />}
         control={
           <IconButton
             icon={Share}
             color="accent"
-            label={t('appeals.letters.share', { version })}
-            onPress={() => onShare(id)}
+            label={t('appeals.letters.share', { version: letter.version })}
+            onPress={() => onShare(letter.id)}
           />
         }
-        onPress={() => onOpen(id)}
+        onPress={() => onOpen(letter.id)}
       />
     ))}
   </Card>

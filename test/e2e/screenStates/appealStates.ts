@@ -66,14 +66,13 @@ const openReady = openByStatus('Ready to send');
 const openUnderReview = openByStatus('Under review');
 const openDenied = [openUnderReview, (page: Page) => markDenied(page, '1/8/2027')];
 const openEscalated = [...openDenied, (page: Page) => escalateAppeal(page, 'External review')];
-const startWizard = [press('I understand'), openAppealsTab, press('New appeal')];
 
 const EMPTY = { scenario: 'empty' };
 const EXTREME = { scenario: 'extreme' };
 
 export const appealStates: ScreenState[] = [
   defineState('list', [openAppealsTab]),
-  defineState('list-empty', startWizard.slice(0, 2), EMPTY),
+  defineState('list-empty', [press('I understand'), openAppealsTab], EMPTY),
   defineState('list-no-matches', [openReady, page => markSubmitted(page, 'Fax'), press('Back')]),
   defineState('list-crowded', [openAppealsTab], { scenario: 'large' }),
   defineState('list-extreme', [openAppealsTab], EXTREME),

@@ -54,7 +54,8 @@ export const appealDetail = {
     sendLetter: {
       title: 'Next: send your letter',
       message: 'Keep a copy and your proof of sending, then mark it submitted.',
-      partDMessage: 'Medicare counts the day it arrives, so allow time for the mail. Then mark it submitted.',
+      partDMessage:
+        'Medicare counts the day it arrives, so allow time for the mail. Then mark it submitted.',
       action: 'Mark as submitted',
     },
     awaitDecision: {
