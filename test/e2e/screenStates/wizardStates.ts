@@ -1,3 +1,106 @@
+import type { Page } from '@playwright/test';
+import type { QuestionId } from '../../../src/features/wizard/questions';
+import type { WizardInput } from '../../support/createWizardDriver';
+import { answerWizard } from '../answerWizard';
+import { chooseMenuAction, openAppeal } from '../appealSteps';
+import { fillField, pressControl } from '../fixtures';
 import type { ScreenState } from './screenState';
 
-export const wizardStates: ScreenState[] = [];
+type Step = (page: Page) => Promise<unknown>;
+
+const press =
+  (name: string | RegExp, role?: Parameters<typeof pressControl>[2]): Step =>
+  page =>
+    pressControl(page, name, role);
+const fill =
+  (label: string, text: string): Step =>
+  page =>
+    fillField(page, label, text);
+const answerUntil =
+  (until?: QuestionId, input?: WizardInput): Step =>
+  page =>
+    answerWizard(page, input, { until });
+
+const createState = (name: string, scenario: string, ...steps: Step[]): ScreenState => ({
+  name: `wizard-${name}`,
+  parameters: { scenario },
+  navigate: async page => {
+    for (const step of steps) {
+      await step(page);
+    }
+  },
+});
+
+const createFreshState = (name: string, ...steps: Step[]) =>
+  createState(name, 'empty', press('I understand'), press('I got a denial'), ...steps);
+
+const openWizard = press('New appeal');
+const openAnswers = (statusLabel: string): Step[] => [
+  page => openAppeal(page, statusLabel),
+  page => chooseMenuAction(page, 'Edit your answers'),
+];
+const reopenWizard = [press('Save and close'), press('Dismiss'), openWizard];
+
+const failWrites: Step = page =>
+  page.evaluate(() => {
+    window.previewServices!.database.executeBatch = () => Promise.reject(new Error('Injected'));
+  });
+
+export const wizardStates: ScreenState[] = [
+  createFreshState('drug-empty'),
+  createFreshState('drug-strengths', fill('Drug name', 'Zepbound')),
+  createFreshState('drug-failed', fill('Drug name', 'Zepbound'), failWrites, press('Continue')),
+  createState('drug-typical', 'sample', openWizard),
+  createState('drug-crowded', 'large', openWizard, press(/^Drug, /)),
+  createState('drug-extreme', 'extreme', openWizard),
+  createFreshState('plan-invalid', answerUntil('plan'), press('Continue')),
+  createFreshState('plan-types', answerUntil('plan'), press(/^Where your coverage comes from/)),
+  createState(
+    'plan-typical',
+    'sample',
+    openWizard,
+    answerUntil('plan', { storedPrescription: 'Zepbound' }),
+  ),
+  createFreshState('member', answerUntil('member')),
+  createFreshState('notice', answerUntil('notice')),
+  createFreshState('level', answerUntil('level')),
+  createFreshState('reason', answerUntil('reason'), press(/^Try another drug first/, 'radio')),
+  createFreshState('reason-invalid', answerUntil('reason'), press('Continue')),
+  createFreshState('reason-text', answerUntil('reasonText')),
+  createFreshState('deadline', answerUntil('deadline')),
+  createFreshState('deadline-passed', answerUntil('deadline', { denialDate: '1/10/2025' })),
+  createFreshState(
+    'deadline-printed-invalid',
+    answerUntil('deadline', { level: 'second_appeal' }),
+    press('Exact date', 'tab'),
+    fill('Deadline on the notice', '11/1/2026'),
+    press('Continue'),
+  ),
+  createFreshState(
+    'deadline-medicaid',
+    answerUntil('deadline', { planType: 'medicaid_managed_care', denialDate: '1/4/2027' }),
+    press('Add a follow-up for that date', 'switch'),
+  ),
+  createFreshState('diagnosis', answerUntil('diagnosis')),
+  createFreshState('prior-treatments', answerUntil('priorTreatments')),
+  createFreshState('prescriber', answerUntil('prescriber')),
+  createFreshState('follow-on', answerUntil('firstFollowOn')),
+  createFreshState('urgency', answerUntil('urgency')),
+  createFreshState(
+    'patient-caregiver',
+    answerUntil('patient'),
+    press(/^I’m writing for someone else/, 'switch'),
+  ),
+  createFreshState('contact', answerUntil('contact')),
+  createFreshState('resumed', answerUntil('notice'), ...reopenWizard),
+  createFreshState('start-over-dialog', answerUntil('plan'), ...reopenWizard, press('Start over')),
+  createFreshState('review', answerUntil()),
+  createFreshState(
+    'review-missing',
+    answerUntil(undefined, { memberId: '', priorTreatments: '' }),
+    press('Generate letter'),
+  ),
+  createState('answers-sent', 'sample', ...openAnswers('Under review')),
+  createState('answers-extreme', 'extreme', ...openAnswers('Ready to send')),
+  createState('answers-edit', 'sample', ...openAnswers('Ready to send'), press(/^Edit Diagnosis/)),
+];

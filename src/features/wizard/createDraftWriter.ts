@@ -1,0 +1,50 @@
+import type { AppDispatch } from '../store/store';
+import { applyEdits, saveDraft, selectWizardContext } from './draftThunks';
+import { createWizardContext, type WizardContext } from './wizardContext';
+import type { WizardDraft } from './wizardDraft';
+import type { WizardValues } from './wizardValues';
+
+export const AUTOSAVE_DELAY_MS = 400;
+
+export type DraftWriter = {
+  /** Buffers `edits` outside the store, so that a keystroke causes no write and no selector run. */
+  addEdits(edits: Partial<WizardValues>): void;
+  /** Stores the buffer, and `questionId` if given. A rejection keeps the buffer. */
+  flushEdits(questionId?: string): Promise<void>;
+  /** Includes the buffered edits. */
+  readContext(): WizardContext;
+};
+
+export const createDraftWriter = (
+  dispatch: AppDispatch,
+  openedDraft: WizardDraft,
+  onAutosaveError: () => void,
+): DraftWriter => {
+  let bufferedEdits: Partial<WizardValues> = {};
+  let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const flushEdits = async (questionId?: string) => {
+    clearTimeout(autosaveTimer);
+    const flushedEdits = bufferedEdits;
+    await dispatch(saveDraft(openedDraft, flushedEdits, questionId));
+    // Edits that arrived during the write replaced the object, and have their own timer.
+    if (bufferedEdits === flushedEdits) {
+      bufferedEdits = {};
+    }
+  };
+
+  return {
+    flushEdits,
+    addEdits: edits => {
+      bufferedEdits = { ...bufferedEdits, ...edits };
+      clearTimeout(autosaveTimer);
+      autosaveTimer = setTimeout(() => flushEdits().catch(onAutosaveError), AUTOSAVE_DELAY_MS);
+    },
+    readContext: () =>
+      dispatch((_dispatch, getState) => {
+        const state = getState();
+        const storedContext = selectWizardContext(state, openedDraft);
+        return createWizardContext(state, applyEdits(storedContext, bufferedEdits));
+      }),
+  };
+};

@@ -1,0 +1,123 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import { selectDraftAppeal } from '../../features/wizard/draftThunks';
+import {
+  getNextQuestionId,
+  getProgressFraction,
+  getQuestionFields,
+  getQuestionStep,
+  hasPendingValues,
+} from '../../features/wizard/questions';
+import { confirmQuestion } from '../../features/wizard/questionThunks';
+import { pickValues, type WizardValues } from '../../features/wizard/wizardValues';
+import { t } from '../../shared/i18n/translate';
+import { spacing } from '../../shared/theme/metrics';
+import { Button } from '../../shared/ui/Button';
+import { Screen } from '../../shared/ui/screen/Screen';
+import { ScrollBody } from '../../shared/ui/screen/ScrollBody';
+import { useAsyncAction } from '../../shared/ui/useAsyncAction';
+import { NoDenialBanner } from '../../widgets/wizard/NoDenialBanner';
+import { QuestionBody } from '../../widgets/wizard/QuestionBody';
+import { StepProgress } from '../../widgets/wizard/StepProgress';
+import { DeletedAppealNotice } from './DeletedAppealNotice';
+import { ResumeBanner } from './ResumeBanner';
+import { useQuestionForm } from './useQuestionForm';
+import { WizardHeader } from './WizardHeader';
+import { useWizardSession } from './wizardSession';
+import type { WizardStackProps } from './wizardStackRoutes';
+
+const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
+  const { questionId, isEdit = false, isResumed } = route.params;
+  const session = useWizardSession();
+  const dispatch = useAppDispatch();
+  const { form, context } = useQuestionForm(questionId, isEdit);
+  const [canAutoFocus] = useState(() => navigation.isFocused() && !isResumed);
+
+  const openNextScreen = () => {
+    const confirmedContext = session.readContext();
+    const nextQuestionId = getNextQuestionId(questionId, confirmedContext);
+    if (isEdit && hasPendingValues('deadline', confirmedContext)) {
+      navigation.replace('Question', { questionId: 'deadline', isEdit });
+    } else if (isEdit) {
+      navigation.goBack();
+    } else if (nextQuestionId) {
+      navigation.push('Question', { questionId: nextQuestionId });
+    } else {
+      navigation.push('Review');
+    }
+  };
+
+  const confirmValues = async (values: WizardValues) => {
+    // Prefilled values are stored too, so that a later change of the defaults cannot alter them.
+    session.addEdits(pickValues(values, getQuestionFields(questionId)));
+    await session.flushEdits();
+    await dispatch(confirmQuestion(session.openedDraft, questionId));
+    if (navigation.isFocused()) {
+      Keyboard.dismiss();
+      navigation.setParams({ isResumed: false });
+      openNextScreen();
+    }
+  };
+
+  const [submit, isSubmitting] = useAsyncAction(async () => {
+    // The screen stays tappable during the transition to the next one.
+    if (navigation.isFocused()) {
+      await form.handleSubmit(confirmValues)();
+    }
+  });
+
+  const openFollowUpEditor = () =>
+    session.rootNavigation.replace('FollowUpEditor', { title: t('wizard.noNotice.followUpTitle') });
+
+  return (
+    <Screen background="card">
+      <WizardHeader />
+      {!isEdit && (
+        <StepProgress
+          step={getQuestionStep(questionId)}
+          fraction={getProgressFraction(questionId)}
+        />
+      )}
+      <ScrollBody
+        contentStyle={styles.content}
+        footer={
+          <Button
+            label={t(isEdit ? 'wizard.done' : 'common.actions.continue')}
+            onPress={submit}
+            isBusy={isSubmitting}
+          />
+        }
+      >
+        {isResumed && <ResumeBanner />}
+        <FormProvider {...form}>
+          <QuestionBody questionId={questionId} context={context} canAutoFocus={canAutoFocus} />
+        </FormProvider>
+        {questionId === 'notice' && !context.appeal && (
+          <NoDenialBanner onAddFollowUp={openFollowUpEditor} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export const QuestionScreen = (props: WizardStackProps<'Question'>) => {
+  const { key, params } = props.route;
+  const { openedDraft } = useWizardSession();
+  const hasAppeal = useAppSelector(state => selectDraftAppeal(state, openedDraft) !== undefined);
+  // A back gesture reveals only the previous question. Deeper ones remount with current values.
+  const isNearTop = useNavigationState(({ routes }) =>
+    routes.slice(-2).some(route => route.key === key),
+  );
+  if (!isNearTop) {
+    return null;
+  }
+  const needsAppeal = params.isEdit || getQuestionStep(params.questionId) > 3;
+  return needsAppeal && !hasAppeal ? <DeletedAppealNotice /> : <QuestionForm {...props} />;
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+});

@@ -1,0 +1,74 @@
+import { DENIAL_REASONS } from '../../features/appeals/appeal';
+import {
+  getLevelDescription,
+  getLevelLabel,
+  getReasonDescription,
+  getReasonLabel,
+} from '../../features/appeals/appealLabels';
+import { getAvailableLevels } from '../../features/wizard/filingRules';
+import { t } from '../../shared/i18n/translate';
+import { FormDateField, FormTextField } from '../../shared/ui/form/formFields';
+import { inputPresets } from '../../shared/ui/form/inputPresets';
+import {
+  OptionCardsField,
+  ParagraphField,
+  type QuestionProps,
+  useQuestionControl,
+} from './questionFields';
+
+export const NoticeQuestion = ({ context: { appeal, locale, today } }: QuestionProps) => {
+  const control = useQuestionControl();
+  return (
+    <>
+      <FormDateField
+        control={control}
+        name="denialDate"
+        label={t('wizard.fields.denialDate')}
+        locale={locale}
+        maxDate={appeal?.submittedAt ?? today}
+      />
+      <FormTextField
+        control={control}
+        name="referenceNo"
+        label={t('wizard.fields.referenceNo')}
+        hint={t('wizard.fields.referenceNoHint')}
+        isOptional
+        isLastField
+        {...inputPresets.identifier}
+      />
+    </>
+  );
+};
+
+export const LevelQuestion = ({ context }: QuestionProps) => (
+  <OptionCardsField
+    name="level"
+    label={t('wizard.questions.level.label')}
+    options={getAvailableLevels(context.planType).map(level => ({
+      value: level,
+      label: getLevelLabel(level),
+      description: getLevelDescription(level),
+    }))}
+  />
+);
+
+export const ReasonQuestion = () => (
+  <OptionCardsField
+    name="denialReason"
+    label={t('wizard.questions.reason.label')}
+    options={DENIAL_REASONS.map(reason => ({
+      value: reason,
+      label: getReasonLabel(reason),
+      description: getReasonDescription(reason),
+    }))}
+  />
+);
+
+export const ReasonTextQuestion = ({ context }: QuestionProps) => (
+  <ParagraphField
+    name="denialReasonText"
+    label={t('wizard.fields.denialReasonText')}
+    example={t('wizard.examples.denialReasonText')}
+    isOptional={context.values.denialReason !== 'other'}
+  />
+);

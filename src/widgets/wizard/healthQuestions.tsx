@@ -1,0 +1,92 @@
+import { t } from '../../shared/i18n/translate';
+import { FormTextField } from '../../shared/ui/form/formFields';
+import { inputPresets } from '../../shared/ui/form/inputPresets';
+import {
+  OptionCardsField,
+  ParagraphField,
+  type QuestionProps,
+  ToggleCardField,
+  useIsFieldShown,
+  useQuestionControl,
+} from './questionFields';
+
+export const DiagnosisQuestion = ({ context, canAutoFocus }: QuestionProps) => (
+  <ParagraphField
+    name="diagnosis"
+    label={t('wizard.fields.diagnosis')}
+    example={t('wizard.examples.diagnosis')}
+    autoFocus={canAutoFocus && context.values.diagnosis === ''}
+  />
+);
+
+export const PriorTreatmentsQuestion = ({ context }: QuestionProps) => (
+  <>
+    {useIsFieldShown('priorTreatments', context) && (
+      <ParagraphField
+        name="priorTreatments"
+        label={t('wizard.fields.priorTreatments')}
+        example={t('wizard.examples.priorTreatments')}
+      />
+    )}
+    <ToggleCardField
+      name="hasNoPriorTreatments"
+      role="checkbox"
+      label={t('wizard.fields.hasNoPriorTreatments')}
+    />
+  </>
+);
+
+export const PrescriberQuestion = () => {
+  const control = useQuestionControl();
+  return (
+    <>
+      <OptionCardsField
+        name="prescriberSupport"
+        label={t('wizard.questions.prescriber.label')}
+        options={[
+          { value: true, label: t('wizard.support.yes') },
+          { value: false, label: t('wizard.support.no') },
+        ]}
+      />
+      <FormTextField
+        control={control}
+        name="prescriberName"
+        label={t('wizard.fields.prescriberName')}
+        isOptional
+        {...inputPresets.properName}
+      />
+      <FormTextField
+        control={control}
+        name="prescriberContact"
+        label={t('wizard.fields.prescriberContact')}
+        isOptional
+        isLastField
+        {...inputPresets.phone}
+      />
+    </>
+  );
+};
+
+export const NumbersQuestion = () => (
+  <ParagraphField
+    name="numbers"
+    label={t('wizard.fields.numbers')}
+    example={t('wizard.examples.numbers')}
+    isOptional
+  />
+);
+
+export const UrgencyQuestion = () => (
+  <OptionCardsField
+    name="isUrgent"
+    label={t('wizard.questions.urgency.label')}
+    options={[
+      {
+        value: false,
+        label: t('wizard.urgency.standard'),
+        description: t('wizard.urgency.standardHint'),
+      },
+      { value: true, label: t('wizard.urgency.fast'), description: t('wizard.urgency.fastHint') },
+    ]}
+  />
+);

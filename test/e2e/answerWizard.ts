@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+import { createWizardDriver } from '../support/createWizardDriver';
+import { expect, fillField, pressControl } from './fixtures';
+
+type DriverParameters = Parameters<ReturnType<typeof createWizardDriver>>;
+
+/** Every question has a Continue button, so the next click must wait for the heading to change. */
+export const pressContinue = async (page: Page) => {
+  const questionHeading = page.getByRole('heading', { name: /\?$/ }).first();
+  const answeredTitle = await questionHeading.innerText();
+  await pressControl(page, 'Continue');
+  await expect(questionHeading).not.toHaveText(answeredTitle);
+};
+
+/** Walks the open wizard. See `createWizardDriver` for the parameters. */
+export const answerWizard = (page: Page, ...parameters: DriverParameters) =>
+  createWizardDriver({
+    pressControl: (name, role) => pressControl(page, name, role),
+    fillField: (label, text) => fillField(page, label, text),
+    pressContinue: () => pressContinue(page),
+  })(...parameters);
