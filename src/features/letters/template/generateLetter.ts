@@ -8,6 +8,7 @@ import { buildOpeningParagraph } from './openingParagraph';
 import { buildReasonSection } from './reasonSection';
 import {
   capitalizeText,
+  endSentence,
   formatAnswer,
   formatField,
   joinLines,
@@ -66,8 +67,8 @@ const buildSubjectBlock = (appeal: Appeal, level: AppealLevel): string => {
 const buildMedicalHistory = ({ diagnosis, numbers }: Answers, { my }: Voice): string =>
   joinLines(
     `${capitalizeText(my)} medical history:`,
-    formatAnswer(diagnosis),
-    formatAnswer(numbers),
+    formatField('Diagnosis', formatAnswer(diagnosis)),
+    formatField('Key numbers', formatAnswer(numbers)),
   );
 
 const buildPriorTreatments = (answers: Answers, { iHave }: Voice): string =>
@@ -77,11 +78,12 @@ const buildPriorTreatments = (answers: Answers, { iHave }: Voice): string =>
 
 const buildPrescriberSupport = (answers: Answers, { my }: Voice): string => {
   const name = answers.prescriberName.trim();
-  const prescriber = `${capitalizeText(my)} prescriber${name && `, ${name},`}`;
   return joinLines(
     answers.prescriberSupport
-      ? `${prescriber} supports this request.`
-      : `${prescriber} may be contacted for medical records.`,
+      ? `${capitalizeText(my)} prescriber${name && `, ${name},`} supports this request.`
+      : endSentence(
+          `Please tell me if you need anything from ${my} prescriber${name && `, ${name}`}`,
+        ),
     formatField('Prescriber contact', answers.prescriberContact),
   );
 };

@@ -10,7 +10,6 @@ import {
   joinParagraphs,
   joinSentences,
 } from './textFormatting';
-import { getVoice } from './voice';
 
 const describeReason = ({ denialReason, denialReasonText }: Appeal): string => {
   if (denialReasonText.trim()) {
@@ -24,11 +23,12 @@ export const generatePrescriberRequest = (appeal: Appeal, today: CalendarDate): 
   const { answers, drugNameSnapshot: drugName, strengthSnapshot: strength } = appeal;
   const { representative } = answers;
   const prescriberName = answers.prescriberName.trim();
+  const patient = representative ? answers.patientName.trim() || 'your patient' : 'me';
   const deadline = getFilingDeadline(appeal);
   return joinParagraphs(
     prescriberName ? `Hello ${prescriberName},` : 'Hello,',
     joinSentences(
-      `${appeal.planSnapshot.insurer} denied coverage of ${getVoice(answers).my} ${formatPrescriptionLabel({ drugName, strength })} on ${formatDate(appeal.denialDate, 'long')}.`,
+      `${appeal.planSnapshot.insurer} denied coverage of ${formatPrescriptionLabel({ drugName, strength })} for ${patient} on ${formatDate(appeal.denialDate, 'long')}.`,
       describeReason(appeal),
     ),
     joinSentences(
@@ -38,7 +38,6 @@ export const generatePrescriberRequest = (appeal: Appeal, today: CalendarDate): 
         `The appeal is due by ${formatDate(deadline, 'long')}.`,
     ),
     joinLines(
-      representative && formatField('Patient', answers.patientName),
       formatField('Date of birth', answers.birthDate && formatDate(answers.birthDate, 'long')),
       formatField('Reference number', appeal.referenceNo),
     ),

@@ -1,7 +1,7 @@
 import { formatDate } from '../../../shared/calendarDate';
 import type { Appeal, AppealLevel } from '../../appeals/appeal';
 import { getLetterLevel, hasEarlierAppeal } from '../letterLevel';
-import { capitalizeText, joinSentences } from './textFormatting';
+import { capitalizeText, endSentence, joinSentences } from './textFormatting';
 import type { Voice } from './voice';
 
 type Escalation = NonNullable<Appeal['escalation']>;
@@ -54,13 +54,13 @@ export const buildOpeningParagraph = (appeal: Appeal, voice: Voice): string => {
   const level = getLetterLevel(appeal);
   return joinSentences(
     answers.representative &&
-      `I am writing for ${answers.patientName.trim()}, the patient named above.`,
+      endSentence(`I am writing on behalf of ${answers.patientName.trim()}`),
     level === 'first_appeal'
       ? `I am asking you to reconsider your decision of ${formatDate(appeal.denialDate, 'long')}, to deny coverage of ${drug}.`
       : joinSentences(
           describeRequest(level, appeal, voice),
           describeHistory(appeal, voice),
-          'Please reconsider the denial and approve coverage.',
+          'Please reconsider the denial and reverse it.',
         ),
     answers.isUrgent && 'I also ask for a fast (expedited) review.',
   );

@@ -24,15 +24,15 @@ const getReasonWordings = (
 ): Record<DenialReason, ReasonWording> => ({
   not_medically_necessary: {
     summary: `${drug} is not medically necessary`,
-    request: `Please have a doctor who treats ${my} condition look at the facts below. If a rule was not met, please tell me which one.`,
+    request: `Please have a doctor who treats ${my} condition look at the facts below. If you still find that a rule is not met, please tell me which one.`,
   },
   step_therapy: {
     summary: 'another drug must be tried first',
-    request: `Please review ${my} treatment history below and make an exception to the step therapy rule. If you still require other drugs first, please name each one.`,
+    request: `Please review ${my} treatment history below and make an exception to the step therapy rule. If the rule still stands, please name each drug that is left to try.`,
   },
   not_on_formulary: {
     summary: `${drug} is not on the plan’s drug list`,
-    request: `I am asking for an exception to the drug list, based on ${my} history below. If the plan would cover a different drug for ${my} condition, please name it.`,
+    request: `Please make an exception to the drug list, based on ${my} history below. If the plan still prefers another drug, please explain why it suits ${my} case.`,
   },
   plan_exclusion: {
     summary: 'the plan excludes this kind of drug',
@@ -52,7 +52,8 @@ const getReasonWordings = (
   },
   quantity_limit: {
     summary: 'the amount prescribed is over the plan’s limit',
-    request: 'Please make an exception to this limit and cover the full amount prescribed.',
+    request:
+      'Please make an exception to this limit, based on the facts below, and cover the full amount prescribed.',
   },
   missing_info: {
     summary: 'some information was missing',

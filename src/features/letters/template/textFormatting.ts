@@ -1,4 +1,4 @@
-export type OptionalText = string | false | null;
+type OptionalText = string | false | null;
 
 const createJoiner =
   (separator: string) =>
@@ -17,18 +17,20 @@ export const joinParagraphs = createJoiner('\n\n');
 export const capitalizeText = (text: string): string =>
   /^[a-z]+[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
 
-/** Returns "label: value", or an empty string if `value` is blank. */
-export const formatField = (label: string, value: OptionalText): string =>
-  value && value.trim() ? `${label}: ${value.trim()}` : '';
+/** Adds a period, unless `text` already ends a sentence, as the name "Sam Lee Jr." does. */
+export const endSentence = (text: string): string =>
+  /[.!?…]["”’')]?$/.test(text) ? text : `${text.replace(/[,;:]$/, '')}.`;
+
+/** Returns "label: value", or an empty string if `value` is blank. A list starts on its own line. */
+export const formatField = (label: string, value: OptionalText): string => {
+  const text = value ? value.trim() : '';
+  return text && `${label}:${text.includes('\n') ? '\n' : ' '}${text}`;
+};
 
 /** Completes a one-line fragment as a sentence. Several lines may be a list, so they stay as typed. */
 export const formatAnswer = (answer: string): string => {
   const text = answer.trim();
-  if (text === '' || text.includes('\n')) {
-    return text;
-  }
-  const hasFinalPunctuation = /[.!?…]["”’')]?$/.test(text);
-  return capitalizeText(hasFinalPunctuation ? text : `${text.replace(/[,;:]$/, '')}.`);
+  return text === '' || text.includes('\n') ? text : capitalizeText(endSentence(text));
 };
 
 /** Quotes `text` once, even if the user already typed quotation marks around it. */

@@ -1,0 +1,191 @@
+import {
+  buildAppeal,
+  buildLetterVersion,
+  type DatasetOverrides,
+} from '../../../dev/scenarios/buildRows';
+import { buildAnsweredAppeal } from '../../../test/support/buildAnsweredAppeal';
+import { createTestStore } from '../../../test/support/createTestStore';
+import { readDataset, readRecords } from '../database/readDatabase';
+import {
+  loadCurrentLetter,
+  regenerateLetter,
+  saveLetterDraft,
+  toggleEnclosure,
+} from './draftThunks';
+import { createLetterText } from './letterText';
+import { saveLetterVersion } from './versionThunks';
+
+const appeal = buildAppeal();
+const appealId = appeal.id;
+const generatedLetter = createLetterText(appeal, '2027-01-10');
+const editedLetter = { ...generatedLetter, body: 'Edited text', isEdited: true };
+const storedVersion = buildLetterVersion({ appealId, body: 'Stored text' });
+
+const createStore = (dataset?: DatasetOverrides) =>
+  createTestStore({ dataset: { appeals: [appeal], ...dataset } });
+
+describe('loadCurrentLetter', () => {
+  it('generates the text when nothing is stored', async () => {
+    const { store } = await createStore();
+
+    expect(await store.dispatch(loadCurrentLetter(appealId))).toEqual(generatedLetter);
+  });
+
+  it('resolves to null when answers are missing', async () => {
+    const { store } = await createStore({
+      appeals: [buildAnsweredAppeal({ diagnosis: '' }, { id: appealId })],
+    });
+
+    expect(await store.dispatch(loadCurrentLetter(appealId))).toBeNull();
+  });
+
+  it('resolves to the highest version', async () => {
+    const secondVersion = buildLetterVersion({ appealId, version: 2, body: 'Second text' });
+    const { store } = await createStore({ letterVersions: [secondVersion, storedVersion] });
+
+    expect(await store.dispatch(loadCurrentLetter(appealId))).toMatchObject({
+      body: 'Second text',
+    });
+  });
+
+  it('resolves to a draft whose write is still pending', async () => {
+    const { store } = await createStore({ letterVersions: [storedVersion] });
+    store.dispatch(saveLetterDraft(appealId, editedLetter));
+
+    expect(await store.dispatch(loadCurrentLetter(appealId))).toEqual(editedLetter);
+  });
+
+  it('resolves to regenerated text instead of the stored version', async () => {
+    const { store } = await createStore({ letterVersions: [storedVersion] });
+    await store.dispatch(regenerateLetter(appealId));
+
+    expect(await store.dispatch(loadCurrentLetter(appealId))).toEqual(generatedLetter);
+  });
+
+  it('generates a new letter when the only version is for an earlier level', async () => {
+    const { store } = await createStore({
+      appeals: [{ ...appeal, level: 'second_appeal' }],
+      letterVersions: [storedVersion],
+    });
+
+    expect((await store.dispatch(loadCurrentLetter(appealId)))?.body).toContain(
+      'This is my second appeal.',
+    );
+  });
+});
+
+describe('saveLetterDraft', () => {
+  it('keeps one draft per appeal', async () => {
+    const { store, services } = await createStore();
+    await store.dispatch(regenerateLetter(appealId));
+
+    await store.dispatch(saveLetterDraft(appealId, editedLetter));
+
+    expect((await readDataset(services.database)).letterDrafts).toMatchObject([editedLetter]);
+  });
+
+  it('writes nothing for a deleted appeal', async () => {
+    const { store } = await createStore({ appeals: [] });
+
+    await store.dispatch(saveLetterDraft(appealId, editedLetter));
+
+    expect(store.getState().records.letterDrafts).toEqual([]);
+  });
+});
+
+describe('toggleEnclosure', () => {
+  it('stores the answer and the updated draft', async () => {
+    const { store, services } = await createStore();
+
+    await store.dispatch(toggleEnclosure(appealId, 'denialNotice', editedLetter));
+
+    expect(await readDataset(services.database)).toMatchObject({
+      appeals: [{ answers: { enclosureIds: ['denialNotice'] } }],
+      letterDrafts: [{ body: 'Edited text\n\nEnclosures:\n- Copy of the denial decision' }],
+    });
+  });
+});
+
+describe('saveLetterVersion', () => {
+  it('records version 1 and moves the appeal to ready in one batch', async () => {
+    const { store, services } = await createStore();
+    const executeBatch = jest.spyOn(services.database, 'executeBatch');
+
+    await store.dispatch(saveLetterVersion(appealId, generatedLetter));
+
+    expect(executeBatch).toHaveBeenCalledTimes(1);
+    expect(await readDataset(services.database)).toMatchObject({
+      appeals: [{ status: 'ready' }],
+      statusChanges: [{ from: 'draft', to: 'ready' }],
+      letterVersions: [{ version: 1, body: generatedLetter.body }],
+    });
+  });
+
+  it('reuses the version when the body is unchanged', async () => {
+    const { store } = await createStore({ letterVersions: [storedVersion] });
+
+    await store.dispatch(saveLetterVersion(appealId, { ...editedLetter, body: 'Stored text' }));
+
+    expect(store.getState().records.letterVersions).toMatchObject([{ id: storedVersion.id }]);
+  });
+
+  it('adds a version when the body changed', async () => {
+    const { store, services } = await createStore({ letterVersions: [storedVersion] });
+
+    await store.dispatch(saveLetterVersion(appealId, editedLetter));
+
+    expect((await readDataset(services.database)).letterVersions).toMatchObject([
+      { version: 1, body: 'Stored text' },
+      { version: 2, body: 'Edited text' },
+    ]);
+  });
+
+  it('continues the numbering at a later level', async () => {
+    const { store } = await createStore({
+      appeals: [{ ...appeal, level: 'hearing' }],
+      letterVersions: [storedVersion],
+    });
+
+    await store.dispatch(saveLetterVersion(appealId, editedLetter));
+
+    expect(store.getState().records.letterVersions[1]).toMatchObject({
+      version: 2,
+      level: 'hearing',
+    });
+  });
+
+  it('does not change the status of a submitted appeal', async () => {
+    const { store } = await createStore({ appeals: [{ ...appeal, status: 'submitted' }] });
+
+    await store.dispatch(saveLetterVersion(appealId, editedLetter));
+
+    expect(store.getState().records.appeals[0].status).toBe('submitted');
+  });
+
+  it('deletes the draft', async () => {
+    const { store } = await createStore();
+    await store.dispatch(saveLetterDraft(appealId, editedLetter));
+
+    await store.dispatch(saveLetterVersion(appealId, editedLetter));
+
+    expect(store.getState().records.letterDrafts).toEqual([]);
+  });
+
+  it.each([0, 1, 2, 3])('changes nothing when statement %i fails', async statementIndex => {
+    const { store, services } = await createStore();
+    await store.dispatch(saveLetterDraft(appealId, editedLetter));
+    const expectedRecords = store.getState().records;
+    const { executeBatch } = services.database;
+    services.database.executeBatch = statements =>
+      executeBatch(
+        statements.map((statement, index) =>
+          index === statementIndex ? { sql: 'INVALID' } : statement,
+        ),
+      );
+
+    await expect(store.dispatch(saveLetterVersion(appealId, editedLetter))).rejects.toBeDefined();
+
+    expect(store.getState().records).toBe(expectedRecords);
+    expect(await readRecords(services.database)).toEqual(expectedRecords);
+  });
+});
