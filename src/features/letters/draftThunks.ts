@@ -1,5 +1,5 @@
 import { createId } from '../../shared/createId';
-import { selectAppeal } from '../appeals/appealSelectors';
+import { selectAppeal, selectRequiredAppeal } from '../appeals/appealSelectors';
 import type { Change } from '../database/change';
 import { commitChanges } from '../store/commitChanges';
 import { selectToday } from '../store/selectors';
@@ -14,7 +14,6 @@ import {
 } from './letterText';
 import { findMissingAnswers } from './missingAnswers';
 import { readLetterBody } from './readLetterBody';
-import { requireAppeal } from './requireAppeal';
 
 const buildDraftWrite = (state: RootState, appealId: string, letter: LetterText): Change => {
   const draft = selectLetterDraft(state, appealId);
@@ -33,7 +32,7 @@ export const loadCurrentLetter =
     // Queued, so that it sees a draft that a closing screen is still writing.
     enqueueWrite(async () => {
       const state = getState();
-      const appeal = requireAppeal(state, appealId);
+      const appeal = selectRequiredAppeal(state, appealId);
       const draft = selectLetterDraft(state, appealId);
       const version = selectCurrentLetterVersion(state, appealId);
       const canGenerate = findMissingAnswers(appeal).length === 0;
@@ -59,7 +58,10 @@ export const saveLetterDraft = (appealId: string, letter: LetterText): AppThunk 
 export const regenerateLetter =
   (appealId: string): AppThunk<Promise<LetterText>> =>
   async (dispatch, getState) => {
-    const letter = createLetterText(requireAppeal(getState(), appealId), selectToday(getState()));
+    const letter = createLetterText(
+      selectRequiredAppeal(getState(), appealId),
+      selectToday(getState()),
+    );
     await dispatch(saveLetterDraft(appealId, letter));
     return letter;
   };
@@ -71,7 +73,7 @@ export const toggleEnclosure =
     let updatedLetter = letter;
     await dispatch(
       commitChanges(state => {
-        const appeal = requireAppeal(state, appealId);
+        const appeal = selectRequiredAppeal(state, appealId);
         const checkedIds = appeal.answers.enclosureIds;
         const enclosureIds = checkedIds.includes(enclosureId)
           ? checkedIds.filter(id => id !== enclosureId)

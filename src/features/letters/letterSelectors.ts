@@ -1,21 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { selectAppeal } from '../appeals/appealSelectors';
+import { selectAppeal, selectAppealLetters } from '../appeals/appealSelectors';
 import { selectLetterVersions } from '../store/selectors';
 import type { RootState } from '../store/store';
-
-/** Newest first. */
-export const selectAppealLetterVersions = createSelector(
-  [selectLetterVersions, (_state: RootState, appealId: string) => appealId],
-  (versions, appealId) =>
-    versions
-      .filter(version => version.appealId === appealId)
-      .sort((left, right) => right.version - left.version),
-);
 
 /** The newest version written for the level that the appeal has reached. */
 export const selectCurrentLetterVersion = (state: RootState, appealId: string) => {
   const level = selectAppeal(state, appealId)?.level;
-  return selectAppealLetterVersions(state, appealId).find(version => version.level === level);
+  return selectAppealLetters(state, appealId).find(version => version.level === level);
 };
 
 export const selectLetterVersion = (state: RootState, letterVersionId: string) =>

@@ -1,18 +1,21 @@
-import { selectTimeline } from '../appeals/appealSelectors';
+import {
+  selectAppealLetters,
+  selectRequiredAppeal,
+  selectTimeline,
+} from '../appeals/appealSelectors';
 import { commitChanges } from '../store/commitChanges';
 import { selectToday } from '../store/selectors';
 import type { AppThunk, RootState } from '../store/store';
 import { renderCaseSummaryHtml } from './caseSummaryHtml';
 import { renderLetterHtml } from './letterHtml';
-import { selectAppealLetterVersions, selectLetterVersion } from './letterSelectors';
-import { requireAppeal } from './requireAppeal';
+import { selectLetterVersion } from './letterSelectors';
 import { generatePrescriberRequest } from './template/generatePrescriberRequest';
 import { loadLetterVersionBody } from './versionThunks';
 
 // File names reach system logs and the receiving app, so none contains health data.
 const CASE_SUMMARY_FILE_NAME = 'case-summary.pdf';
 
-const requireLetterVersion = (state: RootState, letterVersionId: string) => {
+const selectRequiredLetterVersion = (state: RootState, letterVersionId: string) => {
   const version = selectLetterVersion(state, letterVersionId);
   if (!version) {
     throw new Error(`letterVersions has no row with id ${letterVersionId}`);
@@ -30,7 +33,7 @@ const storeLetterPdf =
     try {
       await dispatch(
         commitChanges(state => {
-          const { id } = requireLetterVersion(state, letterVersionId);
+          const { id } = selectRequiredLetterVersion(state, letterVersionId);
           return [{ type: 'update', table: 'letterVersions', ids: [id], fields: { pdfPath } }];
         }),
       );
@@ -46,7 +49,10 @@ const storeLetterPdf =
 export const shareLetterVersion =
   (letterVersionId: string): AppThunk =>
   async (dispatch, getState, { fileStorage, shareSheet }) => {
-    const { pdfPath: storedPath, version } = requireLetterVersion(getState(), letterVersionId);
+    const { pdfPath: storedPath, version } = selectRequiredLetterVersion(
+      getState(),
+      letterVersionId,
+    );
     const hasPdf = storedPath !== null && (await fileStorage.hasDocument(storedPath));
     const pdfPath = hasPdf ? storedPath : await dispatch(storeLetterPdf(letterVersionId));
     const path = await fileStorage.copyDocumentToCache(pdfPath, `letter-v${version}.pdf`);
@@ -58,7 +64,7 @@ export const sharePrescriberRequest =
   async (_dispatch, getState, { shareSheet }) => {
     const state = getState();
     await shareSheet.shareText(
-      generatePrescriberRequest(requireAppeal(state, appealId), selectToday(state)),
+      generatePrescriberRequest(selectRequiredAppeal(state, appealId), selectToday(state)),
     );
   };
 
@@ -67,13 +73,13 @@ export const exportCaseSummary =
   async (dispatch, getState, { pdfRenderer, fileStorage, shareSheet }) => {
     const state = getState();
     const letters = await Promise.all(
-      selectAppealLetterVersions(state, appealId).map(async version => ({
+      selectAppealLetters(state, appealId).map(async version => ({
         ...version,
         body: await dispatch(loadLetterVersionBody(version.id)),
       })),
     );
     const html = renderCaseSummaryHtml({
-      appeal: requireAppeal(state, appealId),
+      appeal: selectRequiredAppeal(state, appealId),
       timeline: selectTimeline(state, appealId),
       letters,
       today: selectToday(state),

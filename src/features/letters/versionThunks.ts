@@ -1,16 +1,12 @@
 import { createId } from '../../shared/createId';
+import { selectAppealLetters, selectRequiredAppeal } from '../appeals/appealSelectors';
 import { buildStatusMove } from '../appeals/transitions';
 import type { Change } from '../database/change';
 import { commitChanges } from '../store/commitChanges';
 import type { AppThunk, RootState } from '../store/store';
-import {
-  selectAppealLetterVersions,
-  selectCurrentLetterVersion,
-  selectLetterDraft,
-} from './letterSelectors';
+import { selectCurrentLetterVersion, selectLetterDraft } from './letterSelectors';
 import type { LetterText } from './letterText';
 import { readLetterBody } from './readLetterBody';
-import { requireAppeal } from './requireAppeal';
 
 export const loadLetterVersionBody =
   (letterVersionId: string): AppThunk<Promise<string>> =>
@@ -26,8 +22,8 @@ const buildVersionInsert = (
   table: 'letterVersions',
   row: {
     ...row,
-    version: (selectAppealLetterVersions(state, row.appealId)[0]?.version ?? 0) + 1,
-    level: requireAppeal(state, row.appealId).level,
+    version: (selectAppealLetters(state, row.appealId)[0]?.version ?? 0) + 1,
+    level: selectRequiredAppeal(state, row.appealId).level,
     pdfPath: null,
     createdAt: now.toISOString(),
   },
@@ -48,7 +44,7 @@ export const saveLetterVersion =
     const id = isReused ? currentId : createId();
     await dispatch(
       commitChanges((state, now) => {
-        const appeal = requireAppeal(state, appealId);
+        const appeal = selectRequiredAppeal(state, appealId);
         const draft = selectLetterDraft(state, appealId);
         const changes: Change[] = isReused
           ? []

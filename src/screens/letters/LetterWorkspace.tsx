@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { Appeal } from '../../features/appeals/appeal';
+import { selectAppealLetters } from '../../features/appeals/appealSelectors';
 import { describeLetterVersion } from '../../features/letters/describeLetterVersion';
 import { toggleEnclosure } from '../../features/letters/draftThunks';
 import { type EnclosureId, getEnclosures } from '../../features/letters/enclosures';
-import {
-  selectAppealLetterVersions,
-  selectUnchangedLetterVersion,
-} from '../../features/letters/letterSelectors';
+import { selectUnchangedLetterVersion } from '../../features/letters/letterSelectors';
 import type { LetterText } from '../../features/letters/letterText';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { t } from '../../shared/i18n/translate';
@@ -47,7 +45,7 @@ export const LetterWorkspace = ({
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootScreenProps<'Letter'>['navigation']>();
   const showToast = useToast();
-  const versions = useAppSelector(state => selectAppealLetterVersions(state, appealId));
+  const versions = useAppSelector(state => selectAppealLetters(state, appealId));
   const savedVersion = useAppSelector(state => selectUnchangedLetterVersion(state, appealId));
   const editing = useLetterEditing(appealId, letter, onChange);
   const footerProps = useSaveLetter(appealId, editing);

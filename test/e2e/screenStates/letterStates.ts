@@ -1,3 +1,98 @@
+import type { Page } from '@playwright/test';
+import { chooseMenuAction, openAppeal } from '../appealSteps';
+import { fillField, pressControl } from '../fixtures';
+import { openLetter, typeLetter } from '../letterSteps';
 import type { ScreenState } from './screenState';
 
-export const letterStates: ScreenState[] = [];
+/** Makes every later call of one service method reject, or never settle. */
+const injectFault = (page: Page, service: string, method: string, fault: 'failed' | 'stalled') =>
+  page.evaluate(
+    options => {
+      const target = Reflect.get(window.previewServices ?? {}, options.service);
+      target[options.method] = () =>
+        options.fault === 'failed'
+          ? Promise.reject(new Error('Injected'))
+          : new Promise(() => undefined);
+    },
+    { service, method, fault },
+  );
+
+const openLetterWithQueryFault = async (page: Page, fault: 'failed' | 'stalled') => {
+  await openAppeal(page, 'Ready to send');
+  await injectFault(page, 'database', 'query', fault);
+  await pressControl(page, 'Edit letter');
+};
+
+const letterSteps: Record<string, (page: Page) => Promise<unknown>> = {
+  preview: async () => undefined,
+  end: page => page.getByText(/^Signature:/).evaluate(element => element.scrollIntoView()),
+  editing: page => pressControl(page, 'Edit'),
+  'too-long': page => typeLetter(page, 'I took it for a month. '.repeat(2200)),
+  blank: page => typeLetter(page, ''),
+  menu: page => pressControl(page, 'More actions'),
+  enclosures: async page => {
+    await pressControl(page, /^Papers to send/);
+    await pressControl(page, 'Copy of the denial decision', 'checkbox');
+  },
+  saved: async page => {
+    await typeLetter(page, 'Please reconsider your decision.\n\nSincerely,\n\nMaya Torres');
+    await pressControl(page, 'Save version');
+    await page.getByText('Saved as a new version').waitFor();
+  },
+  'regenerate-dialog': async page => {
+    await typeLetter(page, 'My own words');
+    await pressControl(page, 'Done');
+    await chooseMenuAction(page, 'Regenerate the letter');
+  },
+  'export-failed': async page => {
+    await injectFault(page, 'pdfRenderer', 'renderPdf', 'failed');
+    await pressControl(page, 'Export PDF');
+    await page.getByText(/could not be shared/).waitFor();
+  },
+  'leave-dialog': async page => {
+    await injectFault(page, 'database', 'executeBatch', 'failed');
+    await typeLetter(page, 'My own words');
+    await page.getByText(/could not be saved/).waitFor();
+    await pressControl(page, 'Dismiss');
+    await pressControl(page, 'Back');
+  },
+  'stored-version': page => chooseMenuAction(page, 'Version 1'),
+};
+
+export const letterStates: ScreenState[] = [
+  ...Object.entries(letterSteps).map(([name, runStep]) => ({
+    name: `letters-${name}`,
+    navigate: async (page: Page) => {
+      await openLetter(page);
+      await runStep(page);
+    },
+  })),
+  {
+    name: 'letters-extreme',
+    parameters: { scenario: 'extreme' },
+    navigate: page => openLetter(page, 'Draft'),
+  },
+  {
+    name: 'letters-external-review',
+    parameters: { scenario: 'large' },
+    navigate: page => openLetter(page, 'Escalated'),
+  },
+  {
+    name: 'letters-outdated',
+    navigate: async page => {
+      await openAppeal(page, 'Ready to send');
+      await chooseMenuAction(page, 'denial');
+      await fillField(page, 'Reference number', 'PA-50001');
+      await pressControl(page, 'Save');
+      await pressControl(page, 'Edit letter');
+    },
+  },
+  {
+    name: 'letters-loading',
+    navigate: async page => {
+      await openLetterWithQueryFault(page, 'stalled');
+      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    },
+  },
+  { name: 'letters-load-failed', navigate: page => openLetterWithQueryFault(page, 'failed') },
+];
