@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Appeal } from '../appeals/appeal';
+import { selectCurrentLetterVersion } from '../letters/letterSelectors';
 import {
   selectAppeals,
   selectFollowUps,
-  selectLetterVersions,
   selectPrescriptions,
   selectToday,
 } from '../store/selectors';
@@ -36,7 +36,5 @@ export const selectUpcomingSections = createSelector(
 export const selectCompletedSections = createSelector([selectCompletedItems], buildMonthSections);
 
 /** True if the level that awaits filing has its letter. */
-export const selectIsReadyToSubmit = (state: RootState, { id, status, level }: Appeal): boolean =>
-  status === 'escalated'
-    ? selectLetterVersions(state).some(letter => letter.appealId === id && letter.level === level)
-    : status === 'ready';
+export const selectIsReadyToSubmit = (state: RootState, { id, status }: Appeal): boolean =>
+  status === 'escalated' ? selectCurrentLetterVersion(state, id) !== undefined : status === 'ready';

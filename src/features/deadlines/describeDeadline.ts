@@ -1,10 +1,9 @@
 import { type CalendarDate, formatDate } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
+import { joinDetails } from '../../shared/text';
 import { getLetterLevel } from '../letters/letterLevel';
 import { type DeadlineItem, isFollowUpPending } from './deadlineItem';
 import { type DueStatus, getDueStatus } from './dueStatus';
-
-const joinParts = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 export const getDeadlineTitle = (item: DeadlineItem): string => {
   switch (item.kind) {
@@ -22,7 +21,7 @@ export const getDeadlineSubtitle = (item: DeadlineItem, today: CalendarDate): st
     case 'filing': {
       const { drugNameSnapshot, planSnapshot, snoozedUntil } = item.appeal;
       const isSnoozed = snoozedUntil !== null && snoozedUntil > today && snoozedUntil <= item.date;
-      return joinParts(
+      return joinDetails(
         drugNameSnapshot,
         isSnoozed
           ? t('deadlines.extraReminder', { date: formatDate(snoozedUntil, 'monthDay') })
@@ -30,9 +29,9 @@ export const getDeadlineSubtitle = (item: DeadlineItem, today: CalendarDate): st
       );
     }
     case 'followUp':
-      return joinParts(t('deadlines.followUp'), item.appeal?.drugNameSnapshot);
+      return joinDetails(t('deadlines.followUp'), item.appeal?.drugNameSnapshot);
     case 'renewal':
-      return joinParts(item.prescription.drugName, t('deadlines.renewalSubtitle'));
+      return joinDetails(item.prescription.drugName, t('deadlines.renewalSubtitle'));
   }
 };
 

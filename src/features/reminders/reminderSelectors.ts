@@ -7,3 +7,6 @@ export const selectIsPermissionDenied = (state: RootState): boolean => {
 };
 
 export const selectHasSyncFailed = (state: RootState): boolean => state.reminders.hasSyncFailed;
+
+export const selectCanRemind = (state: RootState): boolean =>
+  selectSettings(state).notificationsOn && !selectIsPermissionDenied(state);

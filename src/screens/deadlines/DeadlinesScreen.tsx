@@ -17,6 +17,7 @@ import { IconButton } from '../../shared/ui/IconButton';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { ScreenHeader } from '../../shared/ui/screen/ScreenHeader';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
+import { DoubleTapGuard } from '../../widgets/deadlines/DoubleTapGuard';
 import { FilingCard } from '../../widgets/deadlines/FilingCard';
 import { FollowUpCard } from '../../widgets/deadlines/FollowUpCard';
 import { RenewalCard } from '../../widgets/deadlines/RenewalCard';
@@ -30,7 +31,7 @@ export const DeadlinesScreen = ({ navigation }: RootScreenProps<'Deadlines'>) =>
   const sections = useAppSelector(
     filter === 'upcoming' ? selectUpcomingSections : selectCompletedSections,
   );
-  const hasItems = sections.some(({ data }) => data.length > 0);
+  const rowCount = sections.reduce((count, { data }) => count + data.length, 0);
   const addAction = {
     label: t('deadlines.actions.add'),
     onPress: () => navigation.navigate('FollowUpEditor'),
@@ -51,7 +52,7 @@ export const DeadlinesScreen = ({ navigation }: RootScreenProps<'Deadlines'>) =>
     <Screen>
       <ScreenHeader
         title={t('deadlines.title')}
-        trailing={hasItems && <IconButton icon={Plus} color="accent" {...addAction} />}
+        trailing={rowCount > 0 && <IconButton icon={Plus} color="accent" {...addAction} />}
       />
       <View style={styles.filter}>
         <SegmentedControl
@@ -61,28 +62,30 @@ export const DeadlinesScreen = ({ navigation }: RootScreenProps<'Deadlines'>) =>
           onChange={setFilter}
         />
       </View>
-      <CardList
-        key={filter}
-        sections={sections}
-        getKey={item => item.key}
-        renderRow={renderItem}
-        layout="separate"
-        initialRowCount={7}
-        header={<ReminderBanner style={styles.banner} />}
-        emptyState={
-          <EmptyState
-            illustration="deadlines"
-            title={t(`deadlines.empty.${filter}.title`)}
-            message={t(`deadlines.empty.${filter}.message`)}
-            actions={[addAction]}
-          />
-        }
-      />
+      <DoubleTapGuard key={filter} rowCount={rowCount} style={styles.list}>
+        <CardList
+          sections={sections}
+          getKey={item => item.key}
+          renderRow={renderItem}
+          layout="separate"
+          initialRowCount={7}
+          header={<ReminderBanner style={styles.banner} />}
+          emptyState={
+            <EmptyState
+              illustration="deadlines"
+              title={t(`deadlines.empty.${filter}.title`)}
+              message={t(`deadlines.empty.${filter}.message`)}
+              actions={[addAction]}
+            />
+          }
+        />
+      </DoubleTapGuard>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   filter: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  list: { flex: 1 },
   banner: { marginHorizontal: spacing.md, marginTop: spacing.sm },
 });

@@ -5,8 +5,8 @@ import { memo } from 'react';
 import type { FilingItem } from '../../features/deadlines/deadlineItem';
 import { selectIsReadyToSubmit } from '../../features/deadlines/deadlineSelectors';
 import { getDeadlineTitle } from '../../features/deadlines/describeDeadline';
+import { selectCanRemind } from '../../features/reminders/reminderSelectors';
 import { useAppSelector } from '../../features/store/hooks';
-import { selectSettings } from '../../features/store/selectors';
 import type { CalendarDate } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
 import { DeadlineRow } from './DeadlineRow';
@@ -19,12 +19,12 @@ export const FilingCard = memo(({ item, today }: FilingCardProps) => {
   const appealId = item.appeal.id;
   const navigation = useNavigation();
   const isReadyToSubmit = useAppSelector(state => selectIsReadyToSubmit(state, item.appeal));
-  const areRemindersOn = useAppSelector(state => selectSettings(state).notificationsOn);
+  const canRemind = useAppSelector(selectCanRemind);
   const { snoozeAction, snoozeSheet } = useSnoozeAction(item, today);
 
   const completeAction: RowAction = isReadyToSubmit
     ? {
-        label: t('deadlines.actions.markSent'),
+        label: t('deadlines.actions.markSubmitted'),
         icon: Check,
         onPress: () => navigation.navigate('MarkSubmitted', { appealId }),
       }
@@ -33,7 +33,7 @@ export const FilingCard = memo(({ item, today }: FilingCardProps) => {
         icon: FilePenLine,
         onPress: () => navigation.navigate('Letter', { appealId }),
       };
-  const canSnooze = areRemindersOn && item.date > today;
+  const canSnooze = canRemind && item.date > today;
 
   return (
     <>

@@ -4,6 +4,7 @@ import { compareByDate, createFollowUpItem } from '../../features/deadlines/dead
 import type { FollowUp } from '../../features/deadlines/followUp';
 import type { CalendarDate } from '../../shared/calendarDate';
 import { Card } from '../../shared/ui/Card';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FollowUpCard } from './FollowUpCard';
 
 type FollowUpListProps = { appeal: Appeal; followUps: FollowUp[]; today: CalendarDate };
@@ -21,10 +22,12 @@ export const FollowUpList = ({ appeal, followUps, today }: FollowUpListProps) =>
     [appeal, followUps],
   );
   return (
-    <Card hasRows>
-      {items.map(item => (
-        <FollowUpCard key={item.key} item={item} today={today} />
-      ))}
-    </Card>
+    <DoubleTapGuard rowCount={followUps.filter(({ done }) => !done).length}>
+      <Card hasRows>
+        {items.map(item => (
+          <FollowUpCard key={item.key} item={item} today={today} />
+        ))}
+      </Card>
+    </DoubleTapGuard>
   );
 };

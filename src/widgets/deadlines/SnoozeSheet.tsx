@@ -42,5 +42,5 @@ export const SnoozeSheet = ({ item, today, onSelect, onClose }: SnoozeSheetProps
 );
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  note: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
 });

@@ -15,7 +15,7 @@ export const deadlines = {
   filingTitles: {
     first_appeal: 'Send your appeal',
     second_appeal: 'Send your second appeal',
-    external_review: 'Ask for an external review',
+    external_review: 'Ask for external review',
     hearing: 'Ask for a hearing',
   },
   followUp: 'Follow-up',
@@ -26,7 +26,7 @@ export const deadlines = {
   actions: {
     add: 'Add follow-up',
     complete: 'Mark done',
-    markSent: 'Mark sent',
+    markSubmitted: 'Mark submitted',
     writeLetter: 'Write letter',
     followUp: 'Follow up',
     renew: 'Update date',
@@ -59,7 +59,7 @@ export const deadlines = {
     },
     completed: {
       title: 'No finished follow-ups yet',
-      message: 'Follow-ups that you mark done are kept here.',
+      message: 'The ones you mark done are kept here.',
     },
   },
   editor: {

@@ -7,13 +7,13 @@ export const home = {
   deadlines: {
     title: 'Next deadlines',
     emptyTitle: 'Nothing is due',
-    emptyMessage: 'Add a follow-up for anything you need to chase.',
+    emptyMessage: 'Add a follow-up to get a reminder.',
   },
   appeals: {
     title: 'Open appeals',
     seeAll: 'See all {{openCount, number}} open',
     emptyTitle: 'No open appeals',
-    emptyMessage: 'If your plan says no, start your appeal here.',
+    emptyMessage: 'If your plan says no, start here.',
   },
   resume: {
     title: 'Finish your appeal',
