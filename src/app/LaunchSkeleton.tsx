@@ -1,10 +1,9 @@
 import { StatusBar, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../shared/i18n/translate';
 import { contentColumn, radius, size, spacing } from '../shared/theme/metrics';
-import { createThemedStyles, useColors } from '../shared/theme/useTheme';
+import { createThemedStyles } from '../shared/theme/useTheme';
 import { AppText } from '../shared/ui/AppText';
-import { GradientFill } from '../shared/ui/GradientFill';
+import { ArcedHeader } from '../shared/ui/ArcedHeader';
 import { Logo } from '../shared/ui/Logo';
 import { Skeleton } from '../shared/ui/Skeleton';
 
@@ -13,17 +12,19 @@ const CARD_HEIGHTS = [208, 140];
 /** The outline of Home, shown while the database loads. */
 export const LaunchSkeleton = () => {
   const styles = useStyles();
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.page}>
       <StatusBar barStyle="light-content" />
-      <View style={{ paddingTop: insets.top }}>
-        <GradientFill stops={colors.gradients.header} direction="downRight" />
+      <ArcedHeader>
         <View style={styles.header}>
           <View style={styles.brand}>
-            <Logo size={28} />
-            <AppText variant="title" color="onFill" maxFontSizeMultiplier={1.4}>
+            <Logo size={30} />
+            <AppText
+              variant="heading"
+              color="onFill"
+              maxFontSizeMultiplier={1.3}
+              style={styles.name}
+            >
               {t('common.appName')}
             </AppText>
           </View>
@@ -33,7 +34,7 @@ export const LaunchSkeleton = () => {
             <View style={styles.button} />
           </View>
         </View>
-      </View>
+      </ArcedHeader>
       {CARD_HEIGHTS.map(height => (
         <View key={height} style={contentColumn}>
           <View style={styles.sectionLabel}>
@@ -49,19 +50,19 @@ export const LaunchSkeleton = () => {
 const useStyles = createThemedStyles(colors => ({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   header: {
-    ...contentColumn,
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xl,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.lg,
   },
   brand: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: size.touchTarget,
-    paddingHorizontal: spacing.xs,
+    paddingLeft: spacing.xs,
   },
-  totals: { height: 88, borderRadius: radius.card, backgroundColor: colors.glass },
+  name: { fontSize: 21 },
+  totals: { height: 90, borderRadius: radius.card, backgroundColor: colors.glass },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: {
     flex: 1,

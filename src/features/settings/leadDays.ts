@@ -47,7 +47,7 @@ export const formatLeadDay = (dayCount: number): string =>
     ? t('settings.leadDays.sameDay')
     : t('settings.leadDays.before', { count: dayCount });
 
-/** For example, "14, 7 and 1 days before, and on the day". */
+/** For example, "7 days and 1 day before, and on the day". */
 export const formatLeadDays = (leadDays: number[]): string => {
   const earlierDays = sortDescending(leadDays).filter(dayCount => dayCount > 0);
   const lastDay = earlierDays.pop();
@@ -58,6 +58,11 @@ export const formatLeadDays = (leadDays: number[]): string => {
   const summary =
     earlierDays.length === 0
       ? formatLeadDay(lastDay)
-      : t('settings.leadDays.list', { days: earlierDays.join(', '), lastDay });
+      : t('settings.leadDays.list', {
+          earlier: earlierDays
+            .map(dayCount => t('settings.leadDays.days', { dayCount }))
+            .join(', '),
+          last: formatLeadDay(lastDay),
+        });
   return includesSameDay ? t('settings.leadDays.withSameDay', { summary }) : summary;
 };

@@ -24,7 +24,7 @@ export const backup = {
   restore: {
     section: 'Restore',
     title: 'Restore from a backup',
-    description: 'You’ll see what is in the file before anything changes.',
+    description: 'Check the file before anything changes',
     checking: 'Checking the file',
     previewTitle: 'Restore this backup?',
     createdOn: 'Made on {{date}}',
