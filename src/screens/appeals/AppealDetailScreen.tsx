@@ -73,6 +73,8 @@ const AppealDetail = ({ appeal }: AppealDetailProps) => {
         }
       />
       <ScrollBody
+        // A move resets the scroll offset, so that its result and the next step are in view.
+        key={`${appeal.status}-${actions.nextStep}`}
         footer={
           <Button
             label={t(`appeals.nextSteps.${actions.nextStep}.action`)}

@@ -35,10 +35,8 @@ export const DenialFactsCard = ({ appeal }: DenialFactsCardProps) => {
     <Card style={styles.card}>
       <Fact
         label={t('appeals.facts.reason')}
-        value={joinDetails(
-          getReasonLabel(denialReason),
-          denialReason !== 'other' && getReasonTerm(denialReason),
-        )}
+        value={getReasonLabel(denialReason)}
+        detail={denialReason === 'other' ? undefined : getReasonTerm(denialReason)}
       />
       <Fact label={t('appeals.facts.reasonText')} value={appeal.denialReasonText} />
       <EqualRow>

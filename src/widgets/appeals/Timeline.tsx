@@ -38,7 +38,6 @@ const TimelineRow = ({ entry, isCurrent, isLast, onOpenCall }: TimelineRowProps)
         <AppText
           variant="rowTitle"
           color={entry.kind === 'undoneMove' ? 'neutral' : 'text'}
-          numberOfLines={3}
           style={entry.kind === 'undoneMove' && styles.undoneTitle}
         >
           {entry.title}

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { answerWizard } from '../answerWizard';
 import {
   chooseMenuAction,
   chooseStatus,
@@ -9,10 +10,8 @@ import {
   openAppeal,
   openAppealsTab,
 } from '../appealSteps';
-import { fillField, pressControl } from '../fixtures';
 import type { ScreenState } from './screenState';
-
-type Step = (page: Page) => Promise<unknown>;
+import { chainSteps, failWrites, fill, press, type Step } from './steps';
 
 const defineState = (
   name: string,
@@ -21,21 +20,9 @@ const defineState = (
 ): ScreenState => ({
   name: `appeals-${name}`,
   parameters,
-  navigate: async page => {
-    for (const runStep of steps) {
-      await runStep(page);
-    }
-  },
+  navigate: chainSteps(steps),
 });
 
-const press =
-  (name: string | RegExp, role?: 'radio'): Step =>
-  page =>
-    pressControl(page, name, role);
-const fill =
-  (label: string, text: string): Step =>
-  page =>
-    fillField(page, label, text);
 const openByStatus =
   (statusLabel: string): Step =>
   page =>
@@ -55,17 +42,11 @@ const scrollTo =
       .getByRole('heading', { name: heading, exact: true })
       .evaluate(element => element.scrollIntoView());
 
-const failWrites: Step = page =>
-  page.evaluate(() => {
-    if (window.previewServices) {
-      window.previewServices.database.executeBatch = () => Promise.reject(new Error('Injected'));
-    }
-  });
-
 const openReady = openByStatus('Ready to send');
 const openUnderReview = openByStatus('Under review');
 const openDenied = [openUnderReview, (page: Page) => markDenied(page, '1/8/2027')];
 const openEscalated = [...openDenied, (page: Page) => escalateAppeal(page, 'External review')];
+const closeWizard = [press('Save and close'), press('Dismiss')];
 
 const EMPTY = { scenario: 'empty' };
 const EXTREME = { scenario: 'extreme' };
@@ -74,10 +55,39 @@ export const appealStates: ScreenState[] = [
   defineState('list', [openAppealsTab]),
   defineState('list-empty', [press('I understand'), openAppealsTab], EMPTY),
   defineState('list-no-matches', [openReady, page => markSubmitted(page, 'Fax'), press('Back')]),
+  defineState(
+    'list-only-unfinished',
+    [
+      press('I understand'),
+      openAppealsTab,
+      press('New appeal'),
+      fill('Drug name', 'Wegovy'),
+      ...closeWizard,
+    ],
+    EMPTY,
+  ),
+  defineState('list-unfinished', [
+    openAppealsTab,
+    press('New appeal'),
+    page => answerWizard(page, { storedPrescription: 'Zepbound' }, { until: 'plan' }),
+    ...closeWizard,
+  ]),
   defineState('list-crowded', [openAppealsTab], { scenario: 'large' }),
   defineState('list-extreme', [openAppealsTab], EXTREME),
 
   defineState('detail-draft', [openByStatus('Draft')], EXTREME),
+  defineState(
+    'detail-unanswered',
+    [
+      press('I understand'),
+      openAppealsTab,
+      press('New appeal'),
+      page => answerWizard(page, {}, { until: 'diagnosis' }),
+      ...closeWizard,
+      openByStatus('Draft'),
+    ],
+    EMPTY,
+  ),
   defineState('detail-ready', [openReady]),
   defineState('detail-permission-denied', [openReady], { notifications: 'denied' }),
   defineState('detail-overdue', [openReady], EXTREME),
