@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { selectPlanYearSpendingByPlanId } from '../../features/payments/paymentSelectors';
 import { useAppSelector } from '../../features/store/hooks';
 import { selectMoneyFormatter, selectPlans } from '../../features/store/selectors';
@@ -5,9 +6,9 @@ import { t } from '../../shared/i18n/translate';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { CardList } from '../../shared/ui/CardList';
 import { EmptyState } from '../../shared/ui/EmptyState';
+import { IconButton } from '../../shared/ui/IconButton';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { ScreenHeader } from '../../shared/ui/screen/ScreenHeader';
-import { TextButton } from '../../shared/ui/TextButton';
 import { PlanCard } from '../../widgets/plans/PlanCard';
 
 export const PlansScreen = ({ navigation }: RootScreenProps<'Plans'>) => {
@@ -20,7 +21,7 @@ export const PlansScreen = ({ navigation }: RootScreenProps<'Plans'>) => {
     <Screen>
       <ScreenHeader
         title={t('plans.title')}
-        trailing={plans.length > 0 && <TextButton {...addAction} />}
+        trailing={plans.length > 0 && <IconButton icon={Plus} color="accent" {...addAction} />}
       />
       <CardList
         layout="separate"

@@ -19,7 +19,7 @@ it('shows the supply and the current year’s total of an active prescription', 
   await openTab({ prescriptions: [prescription], payments });
 
   expect(screen.getByRole('button', { name: /Zepbound/ })).toHaveTextContent(
-    /Supply left25 daysThis year\$499/,
+    /Supply left25 dThis year\$499/,
   );
 });
 

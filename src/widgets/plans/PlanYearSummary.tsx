@@ -7,6 +7,7 @@ import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { MetricCapsule } from '../../shared/ui/MetricCapsule';
+import { SpendingFigure } from '../payments/SpendingFigure';
 
 type PlanYearSummaryProps = { plan: Plan; spending: PlanYearSpending; money: MoneyFormatter };
 
@@ -17,18 +18,12 @@ export const PlanYearSummary = ({
   money,
 }: PlanYearSummaryProps) => (
   <View style={styles.summary}>
-    <View accessible style={styles.spending}>
-      <AppText variant="label" color="neutral">
-        {t('plans.year.loggedSince', { date: formatDate(spending.startDate) })}
-      </AppText>
-      <View style={styles.total}>
-        <AppText variant="figure" maxFontSizeMultiplier={1.2}>
-          {money.formatExact(spending.totalCents)}
-        </AppText>
-        <AppText variant="caption" color="neutral">
-          {t('plans.year.paymentCount', { count: spending.paymentCount })}
-        </AppText>
-      </View>
+    <View style={styles.spending}>
+      <SpendingFigure
+        label={t('plans.year.loggedSince', { date: formatDate(spending.startDate) })}
+        spending={spending}
+        money={money}
+      />
     </View>
     {deductibleCents !== null && (
       <MetricCapsule
@@ -50,6 +45,5 @@ export const PlanYearSummary = ({
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, padding: spacing.lg },
   spending: { marginBottom: spacing.xs },
-  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   note: { marginTop: spacing.xs },
 });

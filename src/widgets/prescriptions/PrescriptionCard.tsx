@@ -60,12 +60,18 @@ export const PrescriptionCard = memo(
           {supply && (
             <View style={styles.block}>
               <EqualRow>
-                <MetricCapsule
-                  label={t('prescriptions.card.supplyLeft')}
-                  value={t('prescriptions.card.dayCount', { count: supply.daysLeft })}
-                  fraction={supply.fraction}
-                  tone={supply.daysLeft <= LOW_SUPPLY_DAYS ? 'warning' : 'accent'}
-                />
+                <View
+                  role="group"
+                  aria-label={t('prescriptions.card.spokenSupply', { count: supply.daysLeft })}
+                  style={styles.supply}
+                >
+                  <MetricCapsule
+                    label={t('prescriptions.card.supplyLeft')}
+                    value={t('prescriptions.card.shortDayCount', { dayCount: supply.daysLeft })}
+                    fraction={supply.fraction}
+                    tone={supply.daysLeft <= LOW_SUPPLY_DAYS ? 'warning' : 'accent'}
+                  />
+                </View>
                 <MetricCapsule
                   label={t('prescriptions.card.thisYear')}
                   value={money.formatWhole(yearToDateCents)}
@@ -95,5 +101,6 @@ export const PrescriptionCard = memo(
 );
 
 const styles = StyleSheet.create({
+  supply: { flexGrow: 1 },
   block: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -53,5 +53,5 @@ export const StrengthField = ({ drugName, onChange, ...fieldProps }: StrengthFie
 };
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
+  container: { gap: spacing.md },
 });

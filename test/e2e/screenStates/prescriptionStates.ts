@@ -24,7 +24,7 @@ const createTabPath =
 const openNewPrescription = createTabPath('Add a prescription');
 const openZepbound = createTabPath(/^Zepbound.*Active/);
 const openPlans = createTabPath('Settings', /^Insurance plans/);
-const openPlanEditor = createTabPath('Settings', /^Insurance plans/, /^Harbor Health.*ID/);
+const openPlanEditor = createTabPath('Settings', /^Insurance plans/, /^Harbor Health.*Member ID/);
 
 const searchSemaglutide = async (page: Page) => {
   await openNewPrescription(page);

@@ -11,9 +11,6 @@ export const plans = {
   memberId: 'Member ID {{memberId}}',
   year: {
     loggedSince: 'Logged since {{date}}',
-    paymentCount_zero: 'No payments',
-    paymentCount_one: '1 payment',
-    paymentCount_other: '{{count, number}} payments',
     deductible: 'Deductible',
     oopMax: 'Out-of-pocket maximum',
     scope:
