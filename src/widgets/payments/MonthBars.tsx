@@ -25,14 +25,11 @@ export const MonthBars = ({ months, selectedMonth }: MonthBarsProps) => {
   const screenWidth = useWindowDimensions().width - insets.left - insets.right;
   const chartWidth = Math.min(screenWidth, size.maxContentWidth) - spacing.lg * 2;
   const maxCents = Math.max(...months.map(({ totalCents }) => totalCents));
-  const renderGradient = () => (
-    <GradientFill stops={colors.gradients.progress} direction="downRight" />
-  );
+  const selectedIndex = months.findIndex(({ month }) => month === selectedMonth);
 
-  const bars = months.map(({ month, totalCents }) => ({
+  const bars = months.map(({ totalCents }) => ({
     value: totalCents > 0 ? Math.max(totalCents / maxCents, MIN_BAR_FRACTION) : EMPTY_BAR_FRACTION,
     frontColor: totalCents > 0 ? colors.chartBar : colors.track,
-    barInnerComponent: month === selectedMonth ? renderGradient : undefined,
   }));
 
   return (
@@ -43,6 +40,11 @@ export const MonthBars = ({ months, selectedMonth }: MonthBarsProps) => {
       height={BAR_AREA_HEIGHT}
       barWidth={chartWidth / months.length - BAR_GAP}
       barStyle={{ borderRadius: BAR_RADIUS }}
+      barInnerComponent={(_bar, index) =>
+        index === selectedIndex && (
+          <GradientFill stops={colors.gradients.progress} direction="downRight" />
+        )
+      }
       spacing={BAR_GAP}
       initialSpacing={BAR_GAP / 2}
       endSpacing={0}

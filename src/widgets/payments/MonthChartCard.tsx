@@ -72,7 +72,7 @@ export const MonthChartCard = memo(({ spending, money }: MonthChartCardProps) =>
         spending={selection}
         money={money}
       />
-      <View>
+      <View style={styles.chart}>
         <View
           accessible
           role="group"
@@ -108,6 +108,7 @@ export const MonthChartCard = memo(({ spending, money }: MonthChartCardProps) =>
 });
 
 const styles = StyleSheet.create({
+  chart: { marginTop: spacing.xs },
   bars: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', paddingTop: BAR_AREA_HEIGHT + spacing.md },

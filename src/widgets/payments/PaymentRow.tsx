@@ -12,15 +12,15 @@ type PaymentRowProps = { payment: Payment; drugName: string; money: MoneyFormatt
 
 export const PaymentRow = memo(({ payment, drugName, money }: PaymentRowProps) => {
   const navigation = useNavigation();
+  const details = joinDetails(
+    t('payments.days', { count: payment.daysSupply }),
+    payment.savingsCardUsed && t('payments.savingsCard'),
+  );
   return (
     <AmountRow
       leading={<DateTile date={payment.fillDate} />}
       title={formatPrescriptionLabel({ drugName, strength: payment.strength })}
-      subtitle={joinDetails(
-        t('payments.days', { count: payment.daysSupply }),
-        payment.savingsCardUsed && t('payments.savingsCard'),
-        payment.pharmacy,
-      )}
+      subtitle={payment.pharmacy ? `${details}\n${payment.pharmacy}` : details}
       amount={money.formatExact(payment.amountCents)}
       onPress={() => navigation.navigate('PaymentEditor', { paymentId: payment.id })}
     />

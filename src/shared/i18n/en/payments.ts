@@ -10,7 +10,7 @@ export const payments = {
     title: 'No payments yet',
     message: 'Log what you pay at the pharmacy to see your costs by month and by prescription.',
     periodTitle: 'No payments in {{period}}',
-    periodMessage: 'Payments that you log for this time will show here.',
+    periodMessage: 'Fills from this time will show here.',
   },
   monthChart: {
     label: 'Month shown',
@@ -42,7 +42,7 @@ export const payments = {
     yearlyDetail: 'If the latest price holds',
     withCard: 'With a savings card',
     withoutCard: 'Without a savings card',
-    averageDetail_one: 'From 1 fill',
+    averageDetail_one: 'Based on 1 fill',
     averageDetail_other: 'Average of {{count, number}} fills',
     increaseTitle: 'Your latest fill cost more per day',
     increaseMessage:
@@ -83,7 +83,7 @@ export const payments = {
   statement: {
     export: 'Export',
     title: '{{year}} statement',
-    description: 'A list of what you paid, for your HSA, FSA or taxes.',
+    description: 'What you paid, for your HSA, FSA or taxes.',
     pdf: 'PDF',
     pdfDetail: 'To print or send. Leaves out your notes.',
     csv: 'Spreadsheet (CSV)',
