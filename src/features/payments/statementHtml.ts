@@ -14,14 +14,15 @@ p { margin: 2pt 0 0; font-size: 9.5pt; color: dimgray; }
 .summary { display: flex; justify-content: space-between; align-items: baseline;
   margin-top: 16pt; padding: 10pt 12pt; border: 1pt solid silver; border-radius: 8pt; }
 .summary strong { font-size: 18pt; }
-table { width: 100%; border-collapse: collapse; font-size: 9.5pt; }
+table { width: 100%; border-collapse: collapse; font-size: 9pt; }
 tr { break-inside: avoid; }
-th, td { padding: 4pt 10pt 4pt 0; text-align: left; vertical-align: top; }
+th, td { padding: 3.5pt 8pt 3.5pt 0; text-align: left; vertical-align: top; }
 th { border-bottom: 1pt solid black; font-size: 8.5pt; vertical-align: bottom; overflow-wrap: normal; }
 td { border-bottom: 0.5pt solid gainsboro; }
 th:last-child, td:last-child { padding-right: 0; text-align: right; white-space: nowrap; }
 .payments td:first-child { white-space: nowrap; }
-.payments th:nth-child(2), .payments th:nth-child(4) { width: 22%; }
+.payments th:nth-child(2) { width: 17%; }
+.payments th:nth-child(4) { width: 27%; }
 .drugs th:first-child { width: 65%; }
 .total { break-before: avoid; font-weight: bold; }
 .total td { border-top: 1pt solid black; border-bottom: 0; }`;

@@ -1,5 +1,4 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { StyleSheet, View } from 'react-native';
 import type { Payment } from '../../features/payments/payment';
 import type { PaymentDraft } from '../../features/payments/paymentForm';
 import { selectPharmacies } from '../../features/payments/paymentSuggestions';
@@ -12,14 +11,9 @@ import {
   selectToday,
 } from '../../features/store/selectors';
 import { t } from '../../shared/i18n/translate';
-import { spacing } from '../../shared/theme/metrics';
-import { useIsLargeText } from '../../shared/theme/useTheme';
-import { Button } from '../../shared/ui/Button';
 import { IconButton } from '../../shared/ui/IconButton';
 import { useToast } from '../../shared/ui/overlay/ToastProvider';
-import { Screen } from '../../shared/ui/screen/Screen';
-import { ScreenHeader } from '../../shared/ui/screen/ScreenHeader';
-import { ScrollBody } from '../../shared/ui/screen/ScrollBody';
+import { FormScreen } from '../../shared/ui/screen/FormScreen';
 import { useAsyncAction } from '../../shared/ui/useAsyncAction';
 import { PaymentFormFields } from '../../widgets/payments/PaymentFormFields';
 import { usePaymentForm } from './usePaymentForm';
@@ -29,7 +23,6 @@ type PaymentFormProps = { draft: PaymentDraft; editedPayment?: Payment };
 export const PaymentForm = ({ draft, editedPayment }: PaymentFormProps) => {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const isLargeText = useIsLargeText();
   const prescriptions = useAppSelector(selectPrescriptions);
   const plans = useAppSelector(selectPlans);
   const pharmacies = useAppSelector(selectPharmacies);
@@ -54,61 +47,38 @@ export const PaymentForm = ({ draft, editedPayment }: PaymentFormProps) => {
     close();
   });
 
-  const addAnotherButton = !editedPayment && (
-    <Button
-      variant="tinted"
-      label={t('payments.editor.saveAndAdd')}
-      onPress={() => savePayment({ shouldAddAnother: true })}
-    />
-  );
+  const addAnotherAction = {
+    label: t('payments.editor.saveAndAdd'),
+    onPress: () => savePayment({ shouldAddAnother: true }),
+  };
 
   return (
-    <Screen background="card">
-      <ScreenHeader
-        title={t(editedPayment ? 'payments.editor.editTitle' : 'payments.log')}
-        trailing={
-          editedPayment && (
-            <IconButton
-              icon={Trash}
-              color="error"
-              label={t('payments.editor.delete')}
-              onPress={() => deleteWithUndo(editedPayment)}
-            />
-          )
-        }
+    <FormScreen
+      title={t(editedPayment ? 'payments.editor.editTitle' : 'payments.log')}
+      headerTrailing={
+        editedPayment && (
+          <IconButton
+            icon={Trash}
+            color="error"
+            label={t('payments.editor.delete')}
+            onPress={() => deleteWithUndo(editedPayment)}
+          />
+        )
+      }
+      secondaryAction={editedPayment ? undefined : addAnotherAction}
+      onSubmit={() => savePayment({ shouldAddAnother: false })}
+      isSubmitting={isSubmitting}
+    >
+      <PaymentFormFields
+        control={control}
+        prescriptions={prescriptions}
+        plans={plans}
+        pharmacies={pharmacies}
+        today={today}
+        locale={locale}
+        currency={currency}
+        onPrescriptionChange={applyPrescription}
       />
-      <ScrollBody
-        contentStyle={styles.fields}
-        footer={
-          <View style={styles.buttons}>
-            {!isLargeText && addAnotherButton}
-            <Button
-              label={t('common.actions.save')}
-              isBusy={isSubmitting}
-              onPress={() => savePayment({ shouldAddAnother: false })}
-              style={styles.saveButton}
-            />
-          </View>
-        }
-      >
-        <PaymentFormFields
-          control={control}
-          prescriptions={prescriptions}
-          plans={plans}
-          pharmacies={pharmacies}
-          today={today}
-          locale={locale}
-          currency={currency}
-          onPrescriptionChange={applyPrescription}
-        />
-        {isLargeText && addAnotherButton}
-      </ScrollBody>
-    </Screen>
+    </FormScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  saveButton: { flex: 1 },
-});

@@ -42,7 +42,7 @@ export const MonthBars = ({ months, selectedMonth }: MonthBarsProps) => {
       barStyle={{ borderRadius: BAR_RADIUS }}
       barInnerComponent={(_bar, index) =>
         index === selectedIndex && (
-          <GradientFill stops={colors.gradients.progress} direction="downRight" />
+          <GradientFill stops={colors.gradients.progress} direction="down" />
         )
       }
       spacing={BAR_GAP}

@@ -19,7 +19,7 @@ type Slice = { key: string; label: string; value: number; color: string };
 
 /** One slice per series color, and one more for the remaining prescriptions. */
 const buildSlices = ({ prescriptions, totalCents }: YearSpending, colors: Colors): Slice[] => {
-  const slices = colors.drugTiles.slice(0, 4).flatMap(({ fill: color }, index) => {
+  const slices = colors.chartSeries.flatMap((color, index) => {
     const spending = prescriptions[index];
     if (!spending) {
       return [];
