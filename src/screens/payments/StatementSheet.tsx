@@ -24,13 +24,12 @@ const FORMATS = [
 
 type StatementSheetProps = { year: number; onClose: () => void };
 
-/** Stays open while the file is written, so that it can show progress and allow a retry. */
+/** Stays open while the file is written, so that it can show progress. */
 export const StatementSheet = ({ year, onClose }: StatementSheetProps) => {
   const dispatch = useAppDispatch();
   const colors = useColors();
   const [exportStatement, isExporting] = useAsyncAction(async (format: StatementFormat) => {
-    const file = await dispatch(writeStatementFile(year, format));
-    onClose();
+    const file = await dispatch(writeStatementFile(year, format)).finally(onClose);
     await dispatch(shareStatementFile(file));
   }, t('payments.statement.failed'));
   const isProgressVisible = useDelayedFlag(isExporting);

@@ -10,15 +10,10 @@ import { type Currency, formatAmountInput } from '../../shared/money';
 import { joinDetails } from '../../shared/text';
 import { spacing } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
-import { EqualRow } from '../../shared/ui/EqualRow';
-import {
-  FormChoiceField,
-  FormDateField,
-  FormTextField,
-  FormToggleRow,
-} from '../../shared/ui/form/formFields';
+import { FormChoiceField, FormTextField, FormToggleRow } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import type { Option } from '../../shared/ui/option';
+import { FillPeriodFields } from './FillPeriodFields';
 import { PharmacyField } from './PharmacyField';
 
 /** Lists active prescriptions first. */
@@ -77,21 +72,7 @@ export const PaymentFormFields = ({
       }
       {...inputPresets.amount}
     />
-    <EqualRow>
-      <FormDateField
-        control={control}
-        name="fillDate"
-        label={t('payments.editor.fillDate')}
-        locale={locale}
-        maxDate={today}
-      />
-      <FormTextField
-        control={control}
-        name="daysSupply"
-        label={t('payments.editor.daysSupply')}
-        {...inputPresets.dayCount}
-      />
-    </EqualRow>
+    <FillPeriodFields control={control} today={today} locale={locale} />
     <PharmacyField control={control} pharmacies={pharmacies} />
     <FormToggleRow
       control={control}
