@@ -42,11 +42,11 @@ import {
 } from '../../src/features/prescriptions/prescriptionThunks';
 import { deleteAllData } from '../../src/features/settings/deleteAllData';
 import { updateSettings } from '../../src/features/settings/updateSettings';
-import type { AppThunk } from '../../src/features/store/store';
+import { deleteDraft, saveDraft } from '../../src/features/wizard/draftThunks';
+import { toggleEnclosureAnswer } from '../../src/features/wizard/questionThunks';
 import { BACKUP_CREATED_AT, buildBackupText } from '../support/backupFiles';
 import { buildFullDataset } from '../support/buildFullDataset';
-import { createTestStore } from '../support/createTestStore';
-import { injectStatementFailure } from '../support/injectStatementFailure';
+import { countStatements, prepareWrite, type Write } from './prepareWrite';
 import {
   callLog,
   deniedAppeal,
@@ -58,10 +58,8 @@ import {
   plan,
   prescription,
   readyAppeal,
-  writeScenario,
+  wizardDraft,
 } from './writeScenario';
-
-type Write = AppThunk<Promise<unknown>>;
 
 const submission = {
   submittedAt: '2027-01-05',
@@ -131,36 +129,12 @@ const writesByName: Record<string, Write[]> = {
     saveLetterVersion(draftAppeal.id, letter),
   ],
   shareLetterVersion: [shareLetterVersion(letterVersion.id)],
+  saveDraft: [saveDraft(wizardDraft, { drugName: 'Wegovy' })],
+  deleteDraft: [deleteDraft(wizardDraft.id)],
+  toggleEnclosureAnswer: [toggleEnclosureAnswer(draftAppeal.id, 'denialNotice')],
   updateSettings: [updateSettings({ currency: 'EUR', reminderLeadDays: [3] })],
   restoreBackup: [restoreBackup({ createdAt: BACKUP_CREATED_AT, data: buildFullDataset() })],
   deleteAllData: [deleteAllData()],
-};
-
-// Frozen timers keep the reminder listener from writing between the assertions.
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-});
-
-/** Runs the setup writes, then arms a failure at `failingIndex` for the write under test. */
-const prepareWrite = async (writes: Write[], failingIndex = Infinity) => {
-  const { store, services } = await createTestStore({ dataset: writeScenario });
-  const { database } = services;
-  for (const setupWrite of writes.slice(0, -1)) {
-    await store.dispatch(setupWrite);
-  }
-  return {
-    store,
-    database,
-    initialDataset: await readDataset(database),
-    getStatementCount: injectStatementFailure(database, failingIndex),
-    runWrite: () => store.dispatch(writes.at(-1)!),
-  };
-};
-
-const countStatements = async (writes: Write[]): Promise<number> => {
-  const { runWrite, getStatementCount } = await prepareWrite(writes);
-  await runWrite();
-  return getStatementCount();
 };
 
 describe.each(Object.entries(writesByName))('%s', (_name, writes) => {

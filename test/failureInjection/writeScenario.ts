@@ -11,7 +11,8 @@ export const prescription = baseDataset.prescriptions[0]!;
 export const payment = baseDataset.payments[0]!;
 export const callLog = baseDataset.callLogs[0]!;
 export const followUp = baseDataset.followUps[0]!;
-/** Has a child row in every table. */
+export const wizardDraft = baseDataset.wizardDrafts[0]!;
+/** Has a status change, a call, a follow-up, a letter version and a letter draft. */
 export const readyAppeal = baseDataset.appeals[0]!;
 export const letterVersion = baseDataset.letterVersions[0]!;
 

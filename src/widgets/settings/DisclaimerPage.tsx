@@ -73,7 +73,7 @@ export const DisclaimerPage = ({ title, onAccept, isAccepting, onBack }: Disclai
 const useStyles = createThemedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.accentFill },
   // The sheet and the footer always cover the omitted part.
-  backdrop: { position: 'absolute', inset: 0, bottom: 280 },
+  backdrop: { position: 'absolute', inset: 0, bottom: 280, minHeight: 340 },
   content: { flexGrow: 1 },
   hero: {
     flexGrow: 1,
