@@ -16,6 +16,8 @@ const lightColors = {
   accentFill: '#1273C9',
   errorFill: '#D00909',
   successFill: '#4A7400',
+  /** For bars only: it does not carry text. */
+  warningFill: '#E67300',
   chartBar: '#B7D9F8',
   chartSeries: ['#238EEB', '#8C5CDA', '#00BE9E', '#FFB566'],
   glow: '#FAC0FF',

@@ -58,7 +58,7 @@ export const ListRow = ({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {control}
+      {control && <View style={styles.control}>{control}</View>}
     </View>
   );
 };
@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  // Aligns an icon button's glyph, instead of its touch target, with the text above it.
+  control: { marginRight: -spacing.xs },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
   stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

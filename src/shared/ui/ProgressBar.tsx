@@ -26,7 +26,13 @@ export const ProgressBar = ({ label, fraction, tone }: ProgressBarProps) => {
       aria-valuenow={parseInt(width, 10)}
       style={styles.track}
     >
-      <View style={[styles.fill, { width }, tone && { backgroundColor: colors[tone] }]}>
+      <View
+        style={[
+          styles.fill,
+          { width },
+          tone && { backgroundColor: colors[tone === 'warning' ? 'warningFill' : tone] },
+        ]}
+      >
         {!tone && <GradientFill stops={colors.gradients.progress} />}
       </View>
     </View>

@@ -1,5 +1,8 @@
+import { useContext, useImperativeHandle, useRef } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { View } from 'react-native';
 import { ChoiceChips } from '../ChoiceChips';
+import { RevealContext } from '../screen/RevealContext';
 import { ToggleRow, type ToggleRowProps } from '../ToggleRow';
 import { DateField, type DateFieldProps } from './DateField';
 import { FieldFrame } from './FieldFrame';
@@ -56,6 +59,13 @@ export const FormChoiceField = <Values extends FieldValues, Output, Value>({
   ...labelProps
 }: Binding<Values, Output> & FormChoiceFieldProps<Value>) => {
   const { field, fieldState } = useController({ control, name });
+  const revealView = useContext(RevealContext);
+  const viewRef = useRef<View>(null);
+  // react-hook-form focuses the first invalid field. A choice takes no focus, so it scrolls instead.
+  useImperativeHandle(field.ref, () => ({ focus: () => revealView(viewRef.current) }), [
+    revealView,
+  ]);
+
   const error = fieldState.error?.message;
   const choiceProps = {
     options,
@@ -65,12 +75,16 @@ export const FormChoiceField = <Values extends FieldValues, Output, Value>({
       onValueChange?.(value);
     },
   };
-  return presentation === 'sheet' ? (
-    <SelectField {...labelProps} {...choiceProps} error={error} />
-  ) : (
-    <FieldFrame {...labelProps} error={error}>
-      <ChoiceChips label={labelProps.label} {...choiceProps} />
-    </FieldFrame>
+  return (
+    <View ref={viewRef} collapsable={false}>
+      {presentation === 'sheet' ? (
+        <SelectField {...labelProps} {...choiceProps} error={error} />
+      ) : (
+        <FieldFrame {...labelProps} error={error}>
+          <ChoiceChips label={labelProps.label} {...choiceProps} />
+        </FieldFrame>
+      )}
+    </View>
   );
 };
 

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/translate';
 import { contentColumn, radius, size, spacing } from '../../theme/metrics';
 import { useMotionDuration } from '../../theme/useMotionDuration';
-import { createThemedStyles } from '../../theme/useTheme';
+import { createThemedStyles, useIsLargeText } from '../../theme/useTheme';
 import type { Action } from '../action';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -24,8 +24,10 @@ export const Toast = ({ message, tone = 'success', action, onClose }: ToastProps
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.xs;
   const animationDuration = useMotionDuration('short');
+  // The margins leave the header's back and menu buttons tappable.
+  const marginHorizontal = useIsLargeText() ? spacing.md : size.control;
   return (
-    <View style={[styles.container, { top }]}>
+    <View style={[styles.container, { top, marginHorizontal }]}>
       <Animated.View
         style={[styles.toast, styles[tone], { animationName: dropIn, animationDuration }]}
       >
@@ -52,8 +54,8 @@ export const Toast = ({ message, tone = 'success', action, onClose }: ToastProps
 const useStyles = createThemedStyles(colors => ({
   container: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
     pointerEvents: 'box-none',
   },
   toast: {

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
 import { useIsLargeText } from '../../theme/useTheme';
 import type { Action } from '../action';
 import { Button, type ButtonVariant } from '../Button';
-import { EqualRow } from '../EqualRow';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollBody } from './ScrollBody';
@@ -35,15 +34,16 @@ export const FormScreen = ({
   const isLargeText = useIsLargeText();
   const secondaryButton = secondaryAction && <Button variant="tinted" {...secondaryAction} />;
   const footer = (
-    <EqualRow>
+    <View style={styles.buttons}>
       {!isLargeText && secondaryButton}
       <Button
         label={submitLabel}
         variant={submitVariant}
         onPress={onSubmit}
         isBusy={isSubmitting}
+        style={styles.submitButton}
       />
-    </EqualRow>
+    </View>
   );
   return (
     <Screen background="card">
@@ -57,5 +57,7 @@ export const FormScreen = ({
 };
 
 const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  submitButton: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });
