@@ -83,10 +83,10 @@ export const createWizardDriver = ({ pressControl, fillField, pressContinue }: C
       priorTreatments: () => fillGivenField('Prior treatments', input.priorTreatments),
       prescriber: async () =>
         input.prescriberSupport !== null && selectOption(input.prescriberSupport ? 'Yes' : 'No'),
-      numbers: () => fillGivenField('Numbers', input.numbers),
       firstFollowOn: () => fillGivenField(firstFollowOn.label, input.firstFollowOn),
       secondFollowOn:
         secondFollowOn && (() => fillGivenField(secondFollowOn.label, input.secondFollowOn)),
+      numbers: () => fillGivenField('Numbers', input.numbers),
       urgency: async () => undefined,
       patient: () => fillGivenField('Patient’s name', input.patientName),
       contact: () => fillGivenField('Phone', input.phone),

@@ -6,15 +6,22 @@ import type { QuestionId } from './questions';
 import { parseField } from './questionSchemas';
 import type { WizardContext } from './wizardContext';
 
-/** Starts from the latest appeal that has answers, without those that belong to one letter. */
+/**
+ * Starts from the latest appeal that has answers, without those that belong to one letter. Answers
+ * about another drug are omitted too, because the letter would state them about this one.
+ */
 export const createInitialAnswers = (appeals: Appeal[], prescription: Prescription): Answers => {
   const answeredAppeals = appeals.filter(({ answers }) => answers.patientName || answers.diagnosis);
-  const answers = answeredAppeals.at(-1)?.answers ?? EMPTY_ANSWERS;
+  const latestAppeal = answeredAppeals.at(-1);
+  const answers = latestAppeal?.answers ?? EMPTY_ANSWERS;
+  const isSameDrug = latestAppeal?.drugNameSnapshot === prescription.drugName;
   const prescriberName = prescription.prescriber || answers.prescriberName;
   return {
     ...answers,
     prescriberName,
     prescriberContact: prescriberName === answers.prescriberName ? answers.prescriberContact : '',
+    prescriberSupport: isSameDrug ? answers.prescriberSupport : null,
+    followOnAnswers: isSameDrug ? answers.followOnAnswers : {},
     isUrgent: false,
     enclosureIds: [],
   };

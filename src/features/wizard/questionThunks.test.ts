@@ -187,9 +187,19 @@ describe('answers', () => {
       dataset: { appeals: [earlierAppeal] },
     });
 
-    await createAppeal();
+    await createAppeal({ drugName: earlierAppeal.drugNameSnapshot });
 
     expect((await readAppeal()).answers).toEqual(answers);
+  });
+
+  it('does not copy prescriber support to an appeal for another drug', async () => {
+    const { createAppeal, readAppeal } = await createWizardStore({
+      dataset: { appeals: [earlierAppeal] },
+    });
+
+    await createAppeal({ drugName: 'Ozempic' });
+
+    expect((await readAppeal()).answers.prescriberSupport).toBeNull();
   });
 
   it('stores a follow-on answer under the id of the reason’s question', async () => {

@@ -29,9 +29,9 @@ const questions = {
   diagnosis: { step: 4, fields: ['diagnosis'] },
   priorTreatments: { step: 4, fields: ['priorTreatments', 'hasNoPriorTreatments'] },
   prescriber: { step: 4, fields: ['prescriberSupport', 'prescriberName', 'prescriberContact'] },
-  numbers: { step: 4, fields: ['numbers'] },
   firstFollowOn: { step: 4, fields: ['firstFollowOn'] },
   secondFollowOn: { step: 4, fields: ['secondFollowOn'] },
+  numbers: { step: 4, fields: ['numbers'] },
   urgency: { step: 4, fields: ['isUrgent'] },
   patient: {
     step: 5,

@@ -1,7 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { selectDraftAppeal } from '../../features/wizard/draftThunks';
 import {
@@ -35,6 +36,7 @@ const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
   const dispatch = useAppDispatch();
   const { form, context } = useQuestionForm(questionId, isEdit);
   const [canAutoFocus] = useState(() => navigation.isFocused() && !isResumed);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   const openNextScreen = () => {
     const confirmedContext = session.readContext();
@@ -62,15 +64,25 @@ const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
     }
   };
 
+  // The form focuses an invalid text field itself, but a list of options cannot take focus.
+  const revealChoiceError = (errors: FieldErrors<WizardValues>) => {
+    if (errors.prescriptionId || errors.planId || errors.denialReason) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  };
+
   const [submit, isSubmitting] = useAsyncAction(async () => {
     // The screen stays tappable during the transition to the next one.
     if (navigation.isFocused()) {
-      await form.handleSubmit(confirmValues)();
+      await form.handleSubmit(confirmValues, revealChoiceError)();
     }
   });
 
-  const openFollowUpEditor = () =>
+  // The prescription and the plan stay. The draft would keep asking to be finished.
+  const [openFollowUpEditor] = useAsyncAction(async () => {
+    await session.discardDraft();
     session.rootNavigation.replace('FollowUpEditor', { title: t('wizard.noNotice.followUpTitle') });
+  });
 
   return (
     <Screen background="card">
@@ -82,6 +94,7 @@ const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
         />
       )}
       <ScrollBody
+        scrollRef={scrollRef}
         contentStyle={styles.content}
         footer={
           <Button

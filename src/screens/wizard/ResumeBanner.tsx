@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
-import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
-import { deleteDraft, selectDraftAppeal } from '../../features/wizard/draftThunks';
+import { useAppSelector } from '../../features/store/hooks';
+import { selectDraftAppeal } from '../../features/wizard/draftThunks';
 import { t } from '../../shared/i18n/translate';
 import { Banner } from '../../shared/ui/Banner';
 import { useDialog } from '../../shared/ui/overlay/DialogProvider';
@@ -8,8 +8,7 @@ import { useAsyncAction } from '../../shared/ui/useAsyncAction';
 import { useWizardSession } from './wizardSession';
 
 export const ResumeBanner = () => {
-  const { openedDraft, rootNavigation, flushEdits } = useWizardSession();
-  const dispatch = useAppDispatch();
+  const { openedDraft, rootNavigation, discardDraft } = useWizardSession();
   const showDialog = useDialog();
   const drugName = useAppSelector(state => selectDraftAppeal(state, openedDraft)?.drugNameSnapshot);
 
@@ -23,9 +22,7 @@ export const ResumeBanner = () => {
       isDestructive: true,
     });
     if (result === 'confirm') {
-      // Edits left in the buffer would store the draft again on unmount.
-      await flushEdits();
-      await dispatch(deleteDraft(openedDraft.id));
+      await discardDraft();
       openNewWizard();
     }
   });

@@ -5,7 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { type EnclosureId, getEnclosures } from '../../features/letters/enclosures';
 import { findMissingAnswers } from '../../features/letters/missingAnswers';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
-import { deleteDraft, selectDraftAppeal } from '../../features/wizard/draftThunks';
+import { selectDraftAppeal } from '../../features/wizard/draftThunks';
 import { QUESTION_IDS_BY_REQUIRED_ANSWER, type QuestionId } from '../../features/wizard/questions';
 import {
   confirmPendingQuestions,
@@ -94,7 +94,7 @@ export const ReviewScreen = ({ route, navigation }: WizardStackProps<'Review'>) 
       scrollRef.current?.scrollTo({ y: 0 });
     } else {
       rootNavigation.dispatch(createLetterReset(confirmedAppeal.id));
-      await dispatch(deleteDraft(openedDraft.id));
+      await session.discardDraft();
     }
   });
 

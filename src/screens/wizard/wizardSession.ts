@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAppDispatch } from '../../features/store/hooks';
 import { createDraftWriter, type DraftWriter } from '../../features/wizard/createDraftWriter';
-import { openDraft } from '../../features/wizard/draftThunks';
+import { deleteDraft, openDraft } from '../../features/wizard/draftThunks';
 import { closeDraft } from '../../features/wizard/questionThunks';
 import { NO_POSITION, type WizardDraft } from '../../features/wizard/wizardDraft';
 import { t } from '../../shared/i18n/translate';
@@ -18,6 +18,7 @@ export type WizardSession = DraftWriter & {
   showAutosaveError(): void;
   /** Stores everything typed. Runs again, without effect, when the wizard unmounts. */
   saveAnswers(): Promise<void>;
+  discardDraft(): Promise<void>;
 };
 
 export const WizardSessionContext = createContext<WizardSession | null>(null);
@@ -48,6 +49,11 @@ export const useOpenedSession = ({ route, navigation }: RootScreenProps<'Wizard'
       saveAnswers: async () => {
         await writer.flushEdits();
         await dispatch(closeDraft(openedDraft));
+      },
+      discardDraft: async () => {
+        // Edits left in the buffer would store the draft again on unmount.
+        await writer.flushEdits();
+        await dispatch(deleteDraft(openedDraft.id));
       },
     };
   });

@@ -7,12 +7,13 @@ import type { WizardContext } from '../../features/wizard/wizardContext';
 import type { WizardValues } from '../../features/wizard/wizardValues';
 import { t } from '../../shared/i18n/translate';
 import { Banner } from '../../shared/ui/Banner';
-import { FormDateField, FormTextField } from '../../shared/ui/form/formFields';
+import { FormDateField } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { DeadlineSummary } from './DeadlineSummary';
 import {
   type QuestionProps,
+  QuestionTextField,
   ToggleCardField,
   useIsFieldShown,
   useQuestionControl,
@@ -36,6 +37,7 @@ const BenefitsFields = ({ context }: BenefitsFieldsProps) => {
     <>
       <Banner
         icon={Pill}
+        tone="review"
         title={t('wizard.benefits.title')}
         message={t('wizard.benefits.message', { dayCount: CONTINUED_BENEFITS_DAYS })}
       />
@@ -79,10 +81,8 @@ export const DeadlineQuestion = ({ context }: QuestionProps) => {
         onChange={source.onChange}
       />
       {source.value === 'window' ? (
-        <FormTextField
-          control={control}
+        <QuestionTextField
           name="windowDays"
-          label={t('wizard.fields.windowDays')}
           hint={getWindowHint(context)}
           isLastField
           {...inputPresets.dayCount}

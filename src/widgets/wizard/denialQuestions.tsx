@@ -7,12 +7,13 @@ import {
 } from '../../features/appeals/appealLabels';
 import { getAvailableLevels } from '../../features/wizard/filingRules';
 import { t } from '../../shared/i18n/translate';
-import { FormDateField, FormTextField } from '../../shared/ui/form/formFields';
+import { FormDateField } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import {
   OptionCardsField,
   ParagraphField,
   type QuestionProps,
+  QuestionTextField,
   useQuestionControl,
 } from './questionFields';
 
@@ -27,10 +28,8 @@ export const NoticeQuestion = ({ context: { appeal, locale, today } }: QuestionP
         locale={locale}
         maxDate={appeal?.submittedAt ?? today}
       />
-      <FormTextField
-        control={control}
+      <QuestionTextField
         name="referenceNo"
-        label={t('wizard.fields.referenceNo')}
         hint={t('wizard.fields.referenceNoHint')}
         isOptional
         isLastField

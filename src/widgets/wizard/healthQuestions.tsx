@@ -1,13 +1,12 @@
 import { t } from '../../shared/i18n/translate';
-import { FormTextField } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import {
   OptionCardsField,
   ParagraphField,
   type QuestionProps,
+  QuestionTextField,
   ToggleCardField,
   useIsFieldShown,
-  useQuestionControl,
 } from './questionFields';
 
 export const DiagnosisQuestion = ({ context, canAutoFocus }: QuestionProps) => (
@@ -36,36 +35,20 @@ export const PriorTreatmentsQuestion = ({ context }: QuestionProps) => (
   </>
 );
 
-export const PrescriberQuestion = () => {
-  const control = useQuestionControl();
-  return (
-    <>
-      <OptionCardsField
-        name="prescriberSupport"
-        label={t('wizard.questions.prescriber.label')}
-        options={[
-          { value: true, label: t('wizard.support.yes') },
-          { value: false, label: t('wizard.support.no') },
-        ]}
-      />
-      <FormTextField
-        control={control}
-        name="prescriberName"
-        label={t('wizard.fields.prescriberName')}
-        isOptional
-        {...inputPresets.properName}
-      />
-      <FormTextField
-        control={control}
-        name="prescriberContact"
-        label={t('wizard.fields.prescriberContact')}
-        isOptional
-        isLastField
-        {...inputPresets.phone}
-      />
-    </>
-  );
-};
+export const PrescriberQuestion = () => (
+  <>
+    <OptionCardsField
+      name="prescriberSupport"
+      label={t('wizard.questions.prescriber.label')}
+      options={[
+        { value: true, label: t('wizard.support.yes') },
+        { value: false, label: t('wizard.support.no') },
+      ]}
+    />
+    <QuestionTextField name="prescriberName" isOptional {...inputPresets.properName} />
+    <QuestionTextField name="prescriberContact" isOptional isLastField {...inputPresets.phone} />
+  </>
+);
 
 export const NumbersQuestion = () => (
   <ParagraphField

@@ -1,9 +1,10 @@
 import { MIN_BIRTH_DATE } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
-import { FormDateField, FormTextField } from '../../shared/ui/form/formFields';
+import { FormDateField } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import {
   type QuestionProps,
+  QuestionTextField,
   ToggleCardField,
   useIsFieldShown,
   useQuestionControl,
@@ -14,10 +15,8 @@ export const PatientQuestion = ({ context, canAutoFocus }: QuestionProps) => {
   const hasRepresentative = useIsFieldShown('representativeName', context);
   return (
     <>
-      <FormTextField
-        control={control}
+      <QuestionTextField
         name="patientName"
-        label={t('wizard.fields.patientName')}
         autoComplete={hasRepresentative ? 'off' : 'name'}
         autoFocus={canAutoFocus && context.values.patientName === ''}
         {...inputPresets.properName}
@@ -40,17 +39,13 @@ export const PatientQuestion = ({ context, canAutoFocus }: QuestionProps) => {
       />
       {hasRepresentative && (
         <>
-          <FormTextField
-            control={control}
+          <QuestionTextField
             name="representativeName"
-            label={t('wizard.fields.representativeName')}
             autoComplete="name"
             {...inputPresets.properName}
           />
-          <FormTextField
-            control={control}
+          <QuestionTextField
             name="relationship"
-            label={t('wizard.fields.relationship')}
             hint={t('wizard.example', { example: t('wizard.examples.relationship') })}
             autoCapitalize="none"
             isOptional
@@ -63,32 +58,17 @@ export const PatientQuestion = ({ context, canAutoFocus }: QuestionProps) => {
 };
 
 export const ContactQuestion = ({ context, canAutoFocus }: QuestionProps) => {
-  const control = useQuestionControl();
   const { phone, email, address } = context.values;
   return (
     <>
-      <FormTextField
-        control={control}
+      <QuestionTextField
         name="phone"
-        label={t('wizard.fields.phone')}
         autoComplete="tel"
         autoFocus={canAutoFocus && !phone && !email && !address}
         {...inputPresets.phone}
       />
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('wizard.fields.email')}
-        autoComplete="email"
-        {...inputPresets.email}
-      />
-      <FormTextField
-        control={control}
-        name="address"
-        label={t('wizard.fields.address')}
-        autoComplete="street-address"
-        {...inputPresets.address}
-      />
+      <QuestionTextField name="email" autoComplete="email" {...inputPresets.email} />
+      <QuestionTextField name="address" autoComplete="street-address" {...inputPresets.address} />
     </>
   );
 };

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { isFieldShown } from '../../features/wizard/questionSchemas';
 import type { WizardContext } from '../../features/wizard/wizardContext';
 import type { FieldName, WizardValues } from '../../features/wizard/wizardValues';
+import type { wizard } from '../../shared/i18n/en/wizard';
 import { t } from '../../shared/i18n/translate';
 import { radius, spacing } from '../../shared/theme/metrics';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { FieldError } from '../../shared/ui/form/FieldFrame';
 import { FormTextField, FormToggleRow } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
+import type { TextFieldProps } from '../../shared/ui/form/TextField';
 import type { Option } from '../../shared/ui/option';
 import { OptionCards } from '../../shared/ui/OptionCards';
 import type { ToggleRowProps } from '../../shared/ui/ToggleRow';
@@ -41,6 +43,18 @@ export const OptionCardsField = ({ name, label, options }: OptionCardsFieldProps
     </>
   );
 };
+
+type QuestionTextFieldProps = Omit<TextFieldProps, 'label' | 'value' | 'onChangeText' | 'error'> & {
+  name: FieldName & keyof typeof wizard.fields;
+};
+
+export const QuestionTextField = (props: QuestionTextFieldProps) => (
+  <FormTextField
+    control={useQuestionControl()}
+    label={t(`wizard.fields.${props.name}`)}
+    {...props}
+  />
+);
 
 type ParagraphFieldProps = {
   name: FieldName;

@@ -5,7 +5,7 @@ import { formatPrescriptionLabel } from '../../features/prescriptions/prescripti
 import type { WizardValues } from '../../features/wizard/wizardValues';
 import { t } from '../../shared/i18n/translate';
 import { joinDetails } from '../../shared/text';
-import { FormChoiceField, FormTextField } from '../../shared/ui/form/formFields';
+import { FormChoiceField } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import type { Option } from '../../shared/ui/option';
 import { DrugNameField } from '../prescriptions/DrugNameField';
@@ -13,6 +13,7 @@ import { StrengthField } from '../prescriptions/StrengthField';
 import {
   OptionCardsField,
   type QuestionProps,
+  QuestionTextField,
   useIsFieldShown,
   useQuestionControl,
 } from './questionFields';
@@ -137,10 +138,8 @@ export const PlanQuestion = ({ context, canAutoFocus }: QuestionProps) => {
       />
       {isNew && (
         <>
-          <FormTextField
-            control={control}
+          <QuestionTextField
             name="insurer"
-            label={t('wizard.fields.insurer')}
             placeholder={t('wizard.fields.insurerPlaceholder')}
             autoFocus={canAutoFocus && values.insurer === ''}
             isLastField
@@ -159,40 +158,20 @@ export const PlanQuestion = ({ context, canAutoFocus }: QuestionProps) => {
   );
 };
 
-export const MemberQuestion = ({ context, canAutoFocus }: QuestionProps) => {
-  const control = useQuestionControl();
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name="memberId"
-        label={t('wizard.fields.memberId')}
-        autoFocus={canAutoFocus && context.values.memberId === ''}
-        {...inputPresets.identifier}
-      />
-      <FormTextField
-        control={control}
-        name="groupNumber"
-        label={t('wizard.fields.groupNumber')}
-        isOptional
-        {...inputPresets.identifier}
-      />
-      <FormTextField
-        control={control}
-        name="appealsAddress"
-        label={t('wizard.fields.appealsAddress')}
-        hint={t('wizard.fields.appealsAddressHint')}
-        isOptional
-        {...inputPresets.address}
-      />
-      <FormTextField
-        control={control}
-        name="appealsFax"
-        label={t('wizard.fields.appealsFax')}
-        isOptional
-        isLastField
-        {...inputPresets.phone}
-      />
-    </>
-  );
-};
+export const MemberQuestion = ({ context, canAutoFocus }: QuestionProps) => (
+  <>
+    <QuestionTextField
+      name="memberId"
+      autoFocus={canAutoFocus && context.values.memberId === ''}
+      {...inputPresets.identifier}
+    />
+    <QuestionTextField name="groupNumber" isOptional {...inputPresets.identifier} />
+    <QuestionTextField
+      name="appealsAddress"
+      hint={t('wizard.fields.appealsAddressHint')}
+      isOptional
+      {...inputPresets.address}
+    />
+    <QuestionTextField name="appealsFax" isOptional isLastField {...inputPresets.phone} />
+  </>
+);

@@ -73,7 +73,7 @@ export const wizard = {
     },
     numbers: {
       label: 'Numbers',
-      title: 'Any numbers you want to share?',
+      title: 'Any numbers you’d like to add?',
       purpose: 'Reviewers look for dated results, such as weight, BMI or A1C.',
     },
     urgency: {
