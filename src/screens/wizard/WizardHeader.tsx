@@ -1,5 +1,8 @@
+import X from 'lucide-react-native/icons/x';
 import { isDraftStarted } from '../../features/wizard/wizardDraft';
 import { t } from '../../shared/i18n/translate';
+import { useIsLargeText } from '../../shared/theme/useTheme';
+import { IconButton } from '../../shared/ui/IconButton';
 import { useToast } from '../../shared/ui/overlay/ToastProvider';
 import { ScreenHeader } from '../../shared/ui/screen/ScreenHeader';
 import { TextButton } from '../../shared/ui/TextButton';
@@ -9,6 +12,7 @@ import { useWizardSession } from './wizardSession';
 export const WizardHeader = () => {
   const { isReviewOnly, rootNavigation, saveAnswers, readContext } = useWizardSession();
   const showToast = useToast();
+  const isLargeText = useIsLargeText();
 
   const [saveAndClose] = useAsyncAction(async () => {
     await saveAnswers();
@@ -22,10 +26,17 @@ export const WizardHeader = () => {
     rootNavigation.pop();
   });
 
+  const closeAction = { label: t('wizard.saveAndClose'), onPress: saveAndClose };
   return (
     <ScreenHeader
       title={t(isReviewOnly ? 'wizard.reviewTitle' : 'wizard.newTitle')}
-      trailing={<TextButton label={t('wizard.saveAndClose')} onPress={saveAndClose} />}
+      trailing={
+        isLargeText ? (
+          <IconButton icon={X} color="accent" {...closeAction} />
+        ) : (
+          <TextButton {...closeAction} />
+        )
+      }
     />
   );
 };

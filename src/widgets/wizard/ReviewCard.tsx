@@ -5,6 +5,7 @@ import type { QuestionId } from '../../features/wizard/questions';
 import type { ReviewItem, ReviewSection } from '../../features/wizard/reviewSections';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
+import { useIsLargeText } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { Divider } from '../../shared/ui/Divider';
@@ -16,6 +17,7 @@ type ReviewRowProps = { item: ReviewItem; onPress: () => void };
 
 const ReviewRow = ({ item: { label, answer, isIncomplete }, onPress }: ReviewRowProps) => {
   const status = t(isIncomplete ? 'wizard.review.needed' : 'wizard.review.unanswered');
+  const maxLineCount = useIsLargeText() ? 12 : 6;
   const isStatusShown = isIncomplete || answer === '';
   return (
     <Touchable
@@ -30,7 +32,7 @@ const ReviewRow = ({ item: { label, answer, isIncomplete }, onPress }: ReviewRow
         <AppText variant="caption" color="neutral">
           {label}
         </AppText>
-        {answer !== '' && <AppText numberOfLines={6}>{answer}</AppText>}
+        {answer !== '' && <AppText numberOfLines={maxLineCount}>{answer}</AppText>}
         {isStatusShown && <AppText color={isIncomplete ? 'error' : 'neutral'}>{status}</AppText>}
       </View>
       <Icon icon={Pencil} size={18} color="accent" />

@@ -1,21 +1,10 @@
-import type { Page } from '@playwright/test';
 import type { QuestionId } from '../../../src/features/wizard/questions';
 import type { WizardInput } from '../../support/createWizardDriver';
 import { answerWizard } from '../answerWizard';
 import { chooseMenuAction, openAppeal } from '../appealSteps';
-import { fillField, pressControl } from '../fixtures';
 import type { ScreenState } from './screenState';
+import { chainSteps, failWrites, fill, press, type Step } from './steps';
 
-type Step = (page: Page) => Promise<unknown>;
-
-const press =
-  (name: string | RegExp, role?: Parameters<typeof pressControl>[2]): Step =>
-  page =>
-    pressControl(page, name, role);
-const fill =
-  (label: string, text: string): Step =>
-  page =>
-    fillField(page, label, text);
 const answerUntil =
   (until?: QuestionId, input?: WizardInput): Step =>
   page =>
@@ -24,11 +13,7 @@ const answerUntil =
 const createState = (name: string, scenario: string, ...steps: Step[]): ScreenState => ({
   name: `wizard-${name}`,
   parameters: { scenario },
-  navigate: async page => {
-    for (const step of steps) {
-      await step(page);
-    }
-  },
+  navigate: chainSteps(steps),
 });
 
 const createFreshState = (name: string, ...steps: Step[]) =>
@@ -40,11 +25,6 @@ const openAnswers = (statusLabel: string): Step[] => [
   page => chooseMenuAction(page, 'Edit your answers'),
 ];
 const reopenWizard = [press('Save and close'), press('Dismiss'), openWizard];
-
-const failWrites: Step = page =>
-  page.evaluate(() => {
-    window.previewServices!.database.executeBatch = () => Promise.reject(new Error('Injected'));
-  });
 
 export const wizardStates: ScreenState[] = [
   createFreshState('drug-empty'),
@@ -101,6 +81,11 @@ export const wizardStates: ScreenState[] = [
     press('Generate letter'),
   ),
   createState('answers-sent', 'sample', ...openAnswers('Under review')),
+  createState('answers-end', 'sample', ...openAnswers('Ready to send'), page =>
+    page
+      .getByRole('heading', { name: 'With your letter' })
+      .evaluate(heading => heading.scrollIntoView()),
+  ),
   createState('answers-extreme', 'extreme', ...openAnswers('Ready to send')),
   createState('answers-edit', 'sample', ...openAnswers('Ready to send'), press(/^Edit Diagnosis/)),
 ];

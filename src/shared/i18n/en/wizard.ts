@@ -94,7 +94,7 @@ export const wizard = {
   },
   fields: {
     insurer: 'Insurer',
-    insurerPlaceholder: 'The name on your card',
+    insurerPlaceholder: 'As on your card',
     planType: 'Where your coverage comes from',
     memberId: 'Member ID',
     groupNumber: 'Group number',
@@ -186,7 +186,7 @@ export const wizard = {
   },
   review: {
     title: 'Does this look right?',
-    purpose: 'Tap an answer to change it. Your letter uses only what you see here.',
+    purpose: 'Tap an answer to change it. Your letter is written from these answers.',
     edit: 'Edit {{label}}: {{answer}}',
     unanswered: 'Not answered',
     needed: 'Needed for your letter',
