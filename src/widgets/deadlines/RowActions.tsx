@@ -8,6 +8,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { EqualRow } from '../../shared/ui/EqualRow';
 import { Icon } from '../../shared/ui/Icon';
 import { Touchable } from '../../shared/ui/Touchable';
+import { useIsRowCramped } from '../../shared/ui/useIsRowCramped';
 
 export type RowAction = Action & { icon: LucideIcon };
 
@@ -19,6 +20,7 @@ type RowActionsProps = {
 
 export const RowActions = ({ rowTitle, actions }: RowActionsProps) => {
   const styles = useStyles();
+  const isCramped = useIsRowCramped();
   return (
     <View style={styles.container}>
       <EqualRow>
@@ -29,7 +31,7 @@ export const RowActions = ({ rowTitle, actions }: RowActionsProps) => {
             onPress={() => onPress()}
             style={styles.button}
           >
-            <Icon icon={icon} color="accent" size={18} />
+            {!isCramped && <Icon icon={icon} color="accent" size={18} />}
             <AppText variant="link" color="accent" style={styles.label}>
               {label}
             </AppText>

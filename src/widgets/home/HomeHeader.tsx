@@ -10,12 +10,14 @@ import { Button } from '../../shared/ui/Button';
 import { EqualRow } from '../../shared/ui/EqualRow';
 import { Logo } from '../../shared/ui/Logo';
 import { SettingsButton } from '../../shared/ui/screen/SettingsButton';
+import { useIsRowCramped } from '../../shared/ui/useIsRowCramped';
 import { SpendingCard } from './SpendingCard';
 
 type HomeHeaderProps = { monthAmount: string; yearAmount: string };
 
 export const HomeHeader = memo((amounts: HomeHeaderProps) => {
   const navigation = useNavigation();
+  const isCramped = useIsRowCramped();
   return (
     <View style={styles.header}>
       <View style={styles.brand}>
@@ -35,13 +37,13 @@ export const HomeHeader = memo((amounts: HomeHeaderProps) => {
       <EqualRow>
         <Button
           label={t('home.logPayment')}
-          icon={Plus}
+          icon={isCramped ? undefined : Plus}
           variant="surface"
           onPress={() => navigation.navigate('PaymentEditor')}
         />
         <Button
           label={t('home.newAppeal')}
-          icon={FilePenLine}
+          icon={isCramped ? undefined : FilePenLine}
           variant="surface"
           onPress={() => navigation.navigate('Wizard')}
         />

@@ -24,6 +24,7 @@ const relaunchAfter = async (page: Page, ...sql: string[]) => {
     await database.compact();
   }, sql);
   await page.reload();
+  await page.getByRole('heading', { name: 'Next deadlines' }).waitFor();
 };
 
 const closeEverything = (page: Page) =>
