@@ -65,6 +65,15 @@ it('offers to finish a wizard that has not created its appeal', async () => {
   expect(screen.getByRole('button', { name: /Finish your appeal/ })).toBeOnTheScreen();
 });
 
+it('resumes an unfinished wizard at its question', async () => {
+  const appeal = buildAppeal();
+  const fieldValues = { diagnosis: 'Typed before closing' };
+  const draft = { id: 'draft', appealId: appeal.id, questionId: 'diagnosis', fieldValues };
+  await renderApp({ dataset: { appeals: [appeal], wizardDrafts: [draft] } });
+  await pressControl(/Finish your appeal/);
+  expect(screen.getByDisplayValue('Typed before closing')).toBeOnTheScreen();
+});
+
 it('hides the backup suggestion once it is dismissed', async () => {
   const settings = { firstChangeSinceBackupAt: '2026-11-01T12:00:00.000Z' };
   await renderApp({ dataset: { prescriptions: [buildPrescription()], settings } });

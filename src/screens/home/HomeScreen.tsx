@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { selectOpenAppeals } from '../../features/appeals/appealSelectors';
 import { selectShouldSuggestBackup } from '../../features/backup/backupSuggestion';
 import { selectDeadlineItems } from '../../features/deadlines/deadlineSelectors';
@@ -26,7 +27,7 @@ export const HomeScreen = () => {
   const yearCents = useAppSelector(selectYearToDateCents);
   const deadlineItems = useAppSelector(selectDeadlineItems);
   const openAppeals = useAppSelector(selectOpenAppeals);
-  const unfinishedWizard = useAppSelector(selectUnfinishedWizard);
+  const unfinishedWizard = useAppSelector(selectUnfinishedWizard, shallowEqual);
   const shouldSuggestBackup = useAppSelector(selectShouldSuggestBackup);
   const isEmpty = useAppSelector(selectIsHomeEmpty);
 

@@ -28,4 +28,6 @@ export const HomeEmptyState = () => {
   );
 };
 
-const styles = StyleSheet.create({ restore: { alignItems: 'center', marginTop: -spacing.lg } });
+const styles = StyleSheet.create({
+  restore: { alignItems: 'center', marginTop: -spacing.lg, paddingHorizontal: spacing.xxl },
+});

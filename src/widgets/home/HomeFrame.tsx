@@ -2,14 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
 import { contentColumn, spacing } from '../../shared/theme/metrics';
 import { useMotionDuration } from '../../shared/theme/useMotionDuration';
 import { createThemedStyles, useColors } from '../../shared/theme/useTheme';
+import { ArcedHeader } from '../../shared/ui/ArcedHeader';
 import { GradientFill } from '../../shared/ui/GradientFill';
 import { FocusedStatusBar } from '../../shared/ui/screen/FocusedStatusBar';
 
-const ARC_DEPTH = 10;
 const MAX_OVERSCROLL = 600;
 
 type HomeFrameProps = { header: ReactNode; children: ReactNode };
@@ -34,17 +33,9 @@ export const HomeFrame = ({ header, children }: HomeFrameProps) => {
         contentContainerStyle={styles.content}
       >
         <View style={styles.overscroll}>{topEdgeFill}</View>
-        <View style={[sideInsets, { paddingTop: insets.top }]}>
-          <GradientFill stops={colors.gradients.header} direction="downRight" />
-          <View style={styles.column}>{header}</View>
-          <View style={styles.arc} aria-hidden>
-            <Svg width="100%" height="100%" viewBox="0 0 100 11" preserveAspectRatio="none">
-              <Path d="M0 0Q50 20 100 0V11H0Z" fill={colors.page} />
-            </Svg>
-          </View>
-        </View>
+        <ArcedHeader>{header}</ArcedHeader>
         <View style={[styles.body, sideInsets]}>
-          <View style={[styles.column, styles.body]}>{children}</View>
+          <View style={[contentColumn, styles.body]}>{children}</View>
         </View>
       </ScrollView>
       {/* Keeps the light status bar readable once the page has scrolled under it. */}
@@ -68,7 +59,6 @@ export const HomeFrame = ({ header, children }: HomeFrameProps) => {
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1, paddingBottom: spacing.lg },
-  column: contentColumn,
   body: { flexGrow: 1 },
   overscroll: {
     position: 'absolute',
@@ -77,7 +67,5 @@ const useStyles = createThemedStyles(colors => ({
     right: 0,
     height: MAX_OVERSCROLL,
   },
-  // The extra point overlaps the page, so that pixel rounding cannot leave a gradient hairline.
-  arc: { height: ARC_DEPTH + 1, marginBottom: -1 },
   statusBarBackdrop: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 }));
