@@ -19,8 +19,7 @@ const hashText = (text: string): string => {
 };
 
 /** Hashes the generated text, so that only a change that would alter the letter changes the hash. */
-export const calculateInputHash = (appeal: Appeal): string =>
-  hashText(generateUndatedLetter(appeal));
+const calculateInputHash = (appeal: Appeal): string => hashText(generateUndatedLetter(appeal));
 
 /** True if `body`, below its date line, is not the generated text that `inputHash` describes. */
 export const hasManualEdits = (body: string, inputHash: string): boolean =>

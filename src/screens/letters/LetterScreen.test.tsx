@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 import {
   buildAppeal,
   buildLetterVersion,
@@ -70,6 +70,14 @@ describe('preview', () => {
     expect(screen.getByText(/filled in:\s+Prior treatments$/)).toBeVisible();
   });
 
+  it('opens the wizard from the list of missing answers', async () => {
+    await openLetter({ appeals: [buildAnsweredAppeal({ priorTreatments: '' })] });
+
+    await pressControl('Finish my answers');
+
+    expect(screen.getByRole('button', { name: 'Generate letter' })).toBeVisible();
+  });
+
   it('loads the letter on retry after a failed query', async () => {
     const services = await renderApp({
       dataset: { appeals: [readyAppeal], letterVersions: [buildScenarioLetter(appeal)] },
@@ -105,11 +113,13 @@ describe('editing', () => {
     expect(screen.getByText('My own words')).toBeVisible();
   });
 
-  it('stores the draft after a pause in typing', async () => {
+  it('stores the draft at once when the app leaves the foreground', async () => {
     const services = await openLetter();
     await typeLetter('My own words');
 
-    await advanceTime(500);
+    const listeners = jest.mocked(AppState.addEventListener).mock.calls;
+    act(() => listeners.forEach(([, listener]) => listener('background')));
+    await advanceTime();
 
     expect((await readStoredRows(services)).letterDrafts).toMatchObject([{ body: 'My own words' }]);
   });

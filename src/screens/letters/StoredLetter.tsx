@@ -50,7 +50,14 @@ export const StoredLetter = ({ letterVersion }: StoredLetterProps) => {
               message={
                 isCurrent ? t('letters.storedVersion.latest') : t('letters.storedVersion.earlier')
               }
-              actions={[{ label: t('letters.storedVersion.action'), onPress: openCurrentLetter }]}
+              actions={[
+                {
+                  label: isCurrent
+                    ? t('letters.storedVersion.editAction')
+                    : t('letters.storedVersion.openAction'),
+                  onPress: openCurrentLetter,
+                },
+              ]}
             />
             <LetterCaption text={describeLetterVersion(letterVersion)} />
             <LetterPaper body={loadState.value} />

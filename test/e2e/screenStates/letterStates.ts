@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { answerWizard } from '../answerWizard';
 import { chooseMenuAction, openAppeal } from '../appealSteps';
 import { fillField, pressControl } from '../fixtures';
 import { openLetter, typeLetter } from '../letterSteps';
@@ -21,6 +22,11 @@ const openLetterWithQueryFault = async (page: Page, fault: 'failed' | 'stalled')
   await openAppeal(page, 'Ready to send');
   await injectFault(page, 'database', 'query', fault);
   await pressControl(page, 'Edit letter');
+};
+
+const startFirstAppeal = async (page: Page) => {
+  await pressControl(page, 'I understand');
+  await pressControl(page, 'I got a denial');
 };
 
 const letterSteps: Record<string, (page: Page) => Promise<unknown>> = {
@@ -81,10 +87,39 @@ export const letterStates: ScreenState[] = [
     name: 'letters-outdated',
     navigate: async page => {
       await openAppeal(page, 'Ready to send');
-      await chooseMenuAction(page, 'denial');
+      await pressControl(page, 'Edit the denial');
       await fillField(page, 'Reference number', 'PA-50001');
       await pressControl(page, 'Save');
       await pressControl(page, 'Edit letter');
+    },
+  },
+  {
+    name: 'letters-earlier-version',
+    parameters: { scenario: 'large' },
+    navigate: async page => {
+      await openLetter(page);
+      await chooseMenuAction(page, 'Version 1');
+    },
+  },
+  {
+    name: 'letters-required-enclosure',
+    parameters: { scenario: 'empty' },
+    navigate: async page => {
+      await startFirstAppeal(page);
+      await answerWizard(page, { planType: 'tricare' });
+      await pressControl(page, 'Generate letter');
+      await pressControl(page, /^Papers to send with it/);
+    },
+  },
+  {
+    name: 'letters-missing-answers',
+    parameters: { scenario: 'empty' },
+    navigate: async page => {
+      await startFirstAppeal(page);
+      await answerWizard(page, {}, { until: 'diagnosis' });
+      await pressControl(page, 'Save and close');
+      await openAppeal(page, 'Draft');
+      await pressControl(page, 'Build letter');
     },
   },
   {

@@ -38,7 +38,7 @@ export const letters = {
   },
   checklist: {
     title: 'Papers to send with it',
-    explanation: 'Tick what you will send. Only ticked papers are listed in your letter.',
+    explanation: 'Check what you will send. Only checked papers are listed in your letter.',
     summary_zero: 'None listed yet',
     summary_one: '1 listed in your letter',
     summary_other: '{{count}} listed in your letter',
@@ -49,7 +49,7 @@ export const letters = {
   savedOn: 'Saved {{date}}',
   notSaved: 'Not saved as a version yet',
   editorLabel: 'Letter text',
-  editorHint: 'Tap the text to change it. Your edits are kept as you type.',
+  editorHint: 'Tap the text to edit. Changes are kept.',
   notAdvice: 'This is a draft in your words, not legal advice.',
   androidPrinting: 'To print, open the PDF in a PDF viewer.',
   actions: {
@@ -77,7 +77,8 @@ export const letters = {
   storedVersion: {
     latest: 'This is your latest saved version.',
     earlier: 'This is an earlier version. You can still export it.',
-    action: 'Go to my letter to edit',
+    editAction: 'Edit my letter',
+    openAction: 'Open my current letter',
   },
   outdated: {
     title: 'This letter is older than your answers',
