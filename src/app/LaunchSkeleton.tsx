@@ -2,10 +2,9 @@ import { StatusBar, View } from 'react-native';
 import { t } from '../shared/i18n/translate';
 import { contentColumn, radius, size, spacing } from '../shared/theme/metrics';
 import { createThemedStyles } from '../shared/theme/useTheme';
-import { AppText } from '../shared/ui/AppText';
 import { ArcedHeader } from '../shared/ui/ArcedHeader';
-import { Logo } from '../shared/ui/Logo';
 import { Skeleton } from '../shared/ui/Skeleton';
+import { Wordmark } from '../shared/ui/Wordmark';
 
 const CARD_HEIGHTS = [208, 140];
 
@@ -17,17 +16,7 @@ export const LaunchSkeleton = () => {
       <StatusBar barStyle="light-content" />
       <ArcedHeader>
         <View style={styles.header}>
-          <View style={styles.brand}>
-            <Logo size={30} />
-            <AppText
-              variant="heading"
-              color="onFill"
-              maxFontSizeMultiplier={1.3}
-              style={styles.name}
-            >
-              {t('common.appName')}
-            </AppText>
-          </View>
+          <Wordmark />
           <View style={styles.totals} />
           <View style={styles.buttons}>
             <View style={styles.button} />
@@ -54,14 +43,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.lg,
   },
-  brand: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: size.touchTarget,
-    paddingLeft: spacing.xs,
-  },
-  name: { fontSize: 21 },
   totals: { height: 90, borderRadius: radius.card, backgroundColor: colors.glass },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: {

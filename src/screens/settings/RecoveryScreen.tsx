@@ -29,6 +29,7 @@ export const RecoveryScreen = ({ cause, onRetry, onRecordsReplaced }: RecoveryPr
           message={t(`settings.recovery.${cause}.message`)}
           actions={[{ label: t('common.actions.retry'), onPress: onRetry }]}
         />
+        {cause === 'render' && <ExportSection />}
         <SectionHeader title={t('settings.recovery.otherOptions')} />
         <Card hasRows>
           <RestoreRow onRestored={onRecordsReplaced} />
@@ -41,7 +42,6 @@ export const RecoveryScreen = ({ cause, onRetry, onRecordsReplaced }: RecoveryPr
             onPress={() => navigation.navigate('DeleteAll')}
           />
         </Card>
-        {cause === 'render' && <ExportSection />}
       </ScrollBody>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../shared/i18n/translate';
 import { contentColumn, radius, spacing } from '../../shared/theme/metrics';
-import { createThemedStyles } from '../../shared/theme/useTheme';
+import { createThemedStyles, useIsLargeText } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { IconButton } from '../../shared/ui/IconButton';
@@ -25,6 +25,8 @@ export const DisclaimerPage = ({ title, onAccept, isAccepting, onBack }: Disclai
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const logoSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 48 : 88;
+  // Large text omits the tagline, so that the first notice shows without scrolling.
+  const isLargeText = useIsLargeText();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
@@ -38,9 +40,11 @@ export const DisclaimerPage = ({ title, onAccept, isAccepting, onBack }: Disclai
           <AppText role="heading" variant="figure" color="onFill" maxFontSizeMultiplier={1.4}>
             {t('common.appName')}
           </AppText>
-          <AppText color="onFill" isCentered>
-            {t('settings.disclaimer.tagline')}
-          </AppText>
+          {!isLargeText && (
+            <AppText color="onFill" isCentered>
+              {t('settings.disclaimer.tagline')}
+            </AppText>
+          )}
           {onBack && (
             <View style={[styles.backButton, sideInsets]}>
               <IconButton
@@ -54,7 +58,7 @@ export const DisclaimerPage = ({ title, onAccept, isAccepting, onBack }: Disclai
         </View>
         <View style={[styles.sheet, sideInsets]}>
           <View style={styles.notices}>
-            <AppText role="heading" variant="heading" isCentered>
+            <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4} isCentered>
               {title}
             </AppText>
             <DisclaimerNotices />
