@@ -12,7 +12,7 @@ import type { Payment } from './payment';
 import { selectPaymentsByYear } from './paymentSelectors';
 import { sortOldestFirst, sumAmountCents } from './paymentTotals';
 
-export type StatementRow = Payment & { drugName: string };
+type StatementRow = Payment & { drugName: string };
 
 export type Statement = {
   year: number;

@@ -73,7 +73,7 @@ export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => 
 
   // The date is kept rather than guessed, so a double tap meets the duplicate question.
   const startNextPayment = (savedFields: PaymentFields) => {
-    showToast({ message: t('payments.editor.savedAndReady', describeFill(savedFields)) });
+    showToast({ message: t('payments.editor.savedFill', describeFill(savedFields)) });
     form.reset(toPaymentFormValues({ ...savedFields, note: null }, locale), {
       keepFieldsRef: true,
     });

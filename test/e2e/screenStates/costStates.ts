@@ -1,53 +1,40 @@
-import type { Page } from '@playwright/test';
-import { fillField, pressControl } from '../fixtures';
 import type { ScreenState } from './screenState';
+import { chainSteps, failWrites, fill, press, type Step } from './steps';
 
-type Step = (page: Page) => Promise<unknown>;
-
-const createPressStep =
-  (name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button'): Step =>
+const pressFirst =
+  (name: string | RegExp): Step =>
   page =>
-    page.getByRole(role, { name, exact: true }).first().click();
-
-const createFillStep =
-  (label: string, text: string): Step =>
-  page =>
-    fillField(page, label, text);
+    page.getByRole('button', { name }).first().click();
 
 /** Opens the Costs tab in `scenario`, then runs `steps`. */
-const createState = (name: string, scenario: string, ...steps: Step[]): ScreenState => ({
-  name: `costs-${name}`,
-  parameters: { scenario },
-  navigate: async page => {
-    if (scenario === 'empty') {
-      await pressControl(page, 'I understand');
-    }
-    await pressControl(page, 'Costs', 'tab');
-    for (const runStep of steps) {
-      await runStep(page);
-    }
-  },
-});
+const createState = (name: string, scenario: string, ...steps: Step[]): ScreenState => {
+  const launchSteps = scenario === 'empty' ? [press('I understand')] : [];
+  return {
+    name: `costs-${name}`,
+    parameters: { scenario },
+    navigate: chainSteps([...launchSteps, press('Costs', 'tab'), ...steps]),
+  };
+};
 
-const showByPrescription = createPressStep('By prescription', 'tab');
-const showLastYear = createPressStep('2026', 'radio');
-const openFirstRow = createPressStep(/\d payments?/);
-const openFirstPayment = createPressStep(/28 days/);
-const openEditor = createPressStep('Log payment');
-const openStatement = createPressStep('Export');
-const pressSave = createPressStep('Save');
-const pressSaveAndAdd = createPressStep('Save and add another');
-const pressDelete = createPressStep('Delete payment');
-const exportPdf = createPressStep(/^PDF/);
+const showByPrescription = press('By prescription', 'tab');
+const showLastYear = press('2026', 'radio');
+const openFirstRow = pressFirst(/\d payments?/);
+const openFirstPayment = pressFirst(/28 days/);
+const openEditor = press('Log payment');
+const openStatement = pressFirst('Export');
+const pressSave = press('Save');
+const pressSaveAndAdd = press('Save and add another');
+const pressDelete = press('Delete payment');
+const exportPdf = press(/^PDF/);
 
 const logZeroPayment = [
   openEditor,
-  createPressStep('Add a prescription'),
-  createFillStep('Drug name', 'Test drug'),
+  press('Add a prescription'),
+  fill('Drug name', 'Test drug'),
   pressSave,
-  createFillStep('Amount paid', '0'),
+  fill('Amount paid', '0'),
   pressSave,
-  createPressStep('Dismiss'),
+  press('Dismiss'),
 ];
 
 const stallPdfRenderer: Step = page =>
@@ -60,14 +47,9 @@ const failPdfRenderer: Step = page =>
     window.previewServices!.pdfRenderer.renderPdf = () => Promise.reject(new Error('Injected'));
   });
 
-const failDatabaseWrites: Step = page =>
-  page.evaluate(() => {
-    window.previewServices!.database.executeBatch = () => Promise.reject(new Error('Injected'));
-  });
-
 export const costStates: ScreenState[] = [
   createState('by-month', 'sample'),
-  createState('by-month-bar-selected', 'sample', createPressStep(/^June 2026/, 'radio')),
+  createState('by-month-bar-selected', 'sample', press(/^June 2026/, 'radio')),
   createState('by-month-crowded', 'large'),
   createState('by-month-empty', 'empty'),
   createState('by-month-extreme', 'extreme'),
@@ -81,18 +63,18 @@ export const costStates: ScreenState[] = [
   createState('editor-duplicate', 'sample', openEditor, pressSaveAndAdd, pressSave),
   createState('editor-edit', 'sample', openFirstRow, openFirstPayment),
   createState('editor-extreme', 'extreme', openEditor),
-  createState('editor-failed', 'sample', openEditor, failDatabaseWrites, pressSave),
+  createState('editor-failed', 'sample', openEditor, failWrites, pressSave),
   createState(
     'editor-invalid',
     'sample',
     openEditor,
-    createFillStep('Amount paid', '-5'),
-    createFillStep('Fill date', '02/30/2026'),
-    createFillStep('Days’ supply', '0'),
+    fill('Amount paid', '-5'),
+    fill('Fill date', '02/30/2026'),
+    fill('Days’ supply', '0'),
     pressSave,
   ),
   createState('editor-no-prescription', 'empty', openEditor),
-  createState('editor-prescription-sheet', 'sample', openEditor, createPressStep(/^Prescription,/)),
+  createState('editor-prescription-sheet', 'sample', openEditor, press(/^Prescription,/)),
   createState('insights', 'sample', showByPrescription, openFirstRow),
   createState('insights-extreme', 'extreme', showByPrescription, openFirstRow),
   createState('month-crowded', 'large', openFirstRow),

@@ -65,7 +65,7 @@ export const payments = {
     saveAndAdd: 'Save and add another',
     delete: 'Delete payment',
     saved: 'Payment saved',
-    savedAndReady: 'Saved {{amount}} for {{date}}. Ready for the next one.',
+    savedFill: 'Saved {{amount}} for {{date}}',
     deleted: 'Payment deleted',
     restored: 'Payment restored',
     restoreFailed: 'That payment could not be restored.',
