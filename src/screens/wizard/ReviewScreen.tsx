@@ -13,7 +13,7 @@ import {
 } from '../../features/wizard/questionThunks';
 import { buildReviewSections } from '../../features/wizard/reviewSections';
 import { t } from '../../shared/i18n/translate';
-import { spacing } from '../../shared/theme/metrics';
+import { radius, spacing } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { ScrollBody } from '../../shared/ui/screen/ScrollBody';
@@ -131,15 +131,18 @@ export const ReviewScreen = ({ route, navigation }: WizardStackProps<'Review'>) 
           <ReviewCard key={section.title} section={section} onEdit={openQuestion} />
         ))}
         <SectionHeader title={t('wizard.review.enclosures')} />
-        <EnclosureChecklist
-          enclosures={getEnclosures(appeal)}
-          onToggle={id => toggleEnclosure(appeal.id, id)}
-        />
+        <View style={styles.enclosures}>
+          <EnclosureChecklist
+            enclosures={getEnclosures(appeal)}
+            onToggle={id => toggleEnclosure(appeal.id, id)}
+          />
+        </View>
       </ScrollBody>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
+  enclosures: { borderRadius: radius.card, overflow: 'hidden' },
   introduction: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });
