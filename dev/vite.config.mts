@@ -46,7 +46,7 @@ const compileWorklets = createBabelPlugin(
 const rolldownOptions = {
   moduleTypes: { '.js': 'jsx' as const },
   shimMissingExports: true,
-  checks: { moduleLevelDirective: false, pluginTimings: false },
+  checks: { moduleLevelDirective: false, pluginTimings: false, shimmedExport: false },
 };
 
 export default defineConfig(({ mode }) => ({
