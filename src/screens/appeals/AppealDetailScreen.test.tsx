@@ -64,6 +64,14 @@ describe('escalation', () => {
     expect(getDeadlineField()).toHaveDisplayValue('');
   });
 
+  it('offers to send the escalated level once its letter is saved', async () => {
+    await openAppeal({ status: 'escalated' });
+    await pressControl('Build the next letter');
+    await pressControl('Save version');
+    await pressControl('Back');
+    expect(screen.getByText('Next: send your letter')).toBeOnTheScreen();
+  });
+
   it('keeps a typed deadline when the level changes', async () => {
     await openEscalation();
     await fillField('Deadline for this step', '2/16/2027');
