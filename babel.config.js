@@ -1,5 +1,8 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the runtime's version, Babel copies its newer helpers into every module.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
   // The worklets plugin must be the last plugin.
   plugins: ['react-native-worklets/plugin'],
 };

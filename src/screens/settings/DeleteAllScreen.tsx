@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -21,7 +21,7 @@ export const DeleteAllScreen = ({ onBackUp, onDeleted }: DeleteAllScreenProps) =
   const showToast = useToast();
   const { trackProgress, progressOverlay } = useProgressOverlay();
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(deleteAllFormSchema),
+    resolver: standardSchemaResolver(deleteAllFormSchema),
     defaultValues: { confirmation: '' },
   });
 

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
 import { type Resolver, useForm } from 'react-hook-form';
 import { getQuestionFields, type QuestionId } from '../../features/wizard/questions';
@@ -13,7 +13,7 @@ export const useQuestionForm = (questionId: QuestionId, shouldShowErrors: boolea
 
   const resolver: Resolver<WizardValues> = async (values, _resolverContext, options) => {
     const schema = createQuestionSchema(questionId, { ...context, values });
-    return valibotResolver(schema, undefined, { raw: true })(values, undefined, options);
+    return standardSchemaResolver(schema, undefined, { raw: true })(values, undefined, options);
   };
   const form = useForm<WizardValues>({ defaultValues: context.values, resolver });
 

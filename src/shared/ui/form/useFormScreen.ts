@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
@@ -26,7 +26,7 @@ export const useFormScreen = <Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const showDialog = useDialog();
   const form = useForm<Values, unknown, Output>({
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues,
   });
   // The screen stays mounted and tappable during its closing transition.
