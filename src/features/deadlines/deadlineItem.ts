@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { CalendarDate } from '../../shared/calendarDate';
 import { compareStrings, indexById } from '../../shared/collections';
 import { type Appeal, isAppealOpen } from '../appeals/appeal';
@@ -20,13 +21,16 @@ export type DeadlineItem = FilingItem | FollowUpItem | RenewalItem;
 export const compareByDate = (left: DatedItem, right: DatedItem): number =>
   compareStrings(left.date, right.date);
 
-export const createFollowUpItem = (followUp: FollowUp, appeal?: Appeal): FollowUpItem => ({
-  kind: 'followUp',
-  key: `followUp-${followUp.id}`,
-  date: followUp.dueDate,
-  followUp,
-  appeal,
-});
+// An item keeps its identity while its rows do, so that memoized cards skip unrelated writes.
+export const createFollowUpItem = weakMapMemoize(
+  (followUp: FollowUp, appeal?: Appeal): FollowUpItem => ({
+    kind: 'followUp',
+    key: `followUp-${followUp.id}`,
+    date: followUp.dueDate,
+    followUp,
+    appeal,
+  }),
+);
 
 export const listFollowUpItems = (followUps: FollowUp[], appeals: Appeal[]): FollowUpItem[] => {
   const appealsById = indexById(appeals);
@@ -39,11 +43,10 @@ export const listFollowUpItems = (followUps: FollowUp[], appeals: Appeal[]): Fol
 export const isFollowUpPending = ({ followUp, appeal }: FollowUpItem): boolean =>
   !followUp.done && (!appeal || isAppealOpen(appeal));
 
-const listFilingItems = (appeals: Appeal[]): FilingItem[] =>
-  appeals.flatMap(appeal => {
-    const date = getFilingDeadline(appeal);
-    return date ? [{ kind: 'filing', key: `filing-${appeal.id}`, date, appeal }] : [];
-  });
+const listFilingItems = weakMapMemoize((appeal: Appeal): FilingItem[] => {
+  const date = getFilingDeadline(appeal);
+  return date ? [{ kind: 'filing', key: `filing-${appeal.id}`, date, appeal }] : [];
+});
 
 /** A prescription needs a renewal only if it is active and outlasts its authorization. */
 const listRenewalItems = (prescriptions: Prescription[], today: CalendarDate): RenewalItem[] =>
@@ -64,7 +67,7 @@ export const listDeadlineItems = (
   today: CalendarDate,
 ): DeadlineItem[] =>
   [
-    ...listFilingItems(appeals),
+    ...appeals.flatMap(appeal => listFilingItems(appeal)),
     ...listFollowUpItems(followUps, appeals).filter(isFollowUpPending),
     ...listRenewalItems(prescriptions, today),
   ].sort(compareByDate);

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { getCalendarMonth, getCalendarYear } from '../../shared/calendarDate';
 import { isPrescriptionActive } from '../prescriptions/prescription';
 import { selectPayments, selectPlans, selectPrescriptions, selectToday } from '../store/selectors';
@@ -38,13 +38,16 @@ export const selectYearToDateCentsByPrescriptionId = createSelector(
     ),
 );
 
+// Editing one prescription leaves the supply of the others, and so their cards, unchanged.
+const getCachedSupply = weakMapMemoize(calculateSupply);
+
 /** Has an entry for each active prescription with at least one payment. */
 export const selectSupplyByPrescriptionId = createSelector(
   [selectPrescriptions, selectPaymentsByPrescriptionId, selectToday],
   (prescriptions, paymentsByPrescriptionId, today) => {
     const supplyByPrescriptionId = new Map<string, Supply>();
     for (const { id } of prescriptions.filter(row => isPrescriptionActive(row, today))) {
-      const supply = calculateSupply(paymentsByPrescriptionId.get(id) ?? [], today);
+      const supply = getCachedSupply(paymentsByPrescriptionId.get(id) ?? [], today);
       if (supply) {
         supplyByPrescriptionId.set(id, supply);
       }

@@ -18,6 +18,7 @@ import type { RootScreenProps } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/metrics';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
+import { Deferred } from '../../shared/ui/Deferred';
 import { IconButton } from '../../shared/ui/IconButton';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { ScreenHeader } from '../../shared/ui/screen/ScreenHeader';
@@ -111,31 +112,33 @@ const AppealDetail = ({ appeal }: AppealDetailProps) => {
           </>
         )}
 
-        <FollowUpSection
-          appeal={appeal}
-          followUps={followUps}
-          today={today}
-          onAdd={actions.addFollowUp}
-        />
+        <Deferred>
+          <FollowUpSection
+            appeal={appeal}
+            followUps={followUps}
+            today={today}
+            onAdd={actions.addFollowUp}
+          />
 
-        <SectionHeader
-          title={t('appeals.detail.timeline')}
-          action={isOpen ? statusAction : undefined}
-        />
-        <Timeline entries={timeline} onOpenCall={actions.openCallLog} />
+          <SectionHeader
+            title={t('appeals.detail.timeline')}
+            action={isOpen ? statusAction : undefined}
+          />
+          <Timeline entries={timeline} onOpenCall={actions.openCallLog} />
 
-        <SectionHeader title={t('appeals.detail.contact')} />
-        <ContactCard
-          phone={appeal.planSnapshot.phone}
-          onLogCall={actions.openCallLog}
-          onMessagePrescriber={isOpen ? actions.messagePrescriber : undefined}
-        />
+          <SectionHeader title={t('appeals.detail.contact')} />
+          <ContactCard
+            phone={appeal.planSnapshot.phone}
+            onLogCall={actions.openCallLog}
+            onMessagePrescriber={isOpen ? actions.messagePrescriber : undefined}
+          />
 
-        <SectionHeader
-          title={t('appeals.detail.denial')}
-          action={{ label: t('appeals.actions.editDenial'), onPress: actions.editDenial }}
-        />
-        <DenialFactsCard appeal={appeal} />
+          <SectionHeader
+            title={t('appeals.detail.denial')}
+            action={{ label: t('appeals.actions.editDenial'), onPress: actions.editDenial }}
+          />
+          <DenialFactsCard appeal={appeal} />
+        </Deferred>
       </ScrollBody>
 
       {openSheet === 'menu' && (

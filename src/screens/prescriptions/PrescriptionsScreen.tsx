@@ -41,7 +41,7 @@ export const PrescriptionsScreen = () => {
       <TabHeader title={t('common.tabs.prescriptions')} />
       <CardList
         layout="separate"
-        initialRowCount={7}
+        initialRowCount={6}
         sections={[
           { key: 'active', title: t('prescriptions.active'), data: active },
           { key: 'ended', title: t('prescriptions.ended'), data: ended },

@@ -72,6 +72,9 @@ export const CardList = <Item,>({
       ]}
       stickySectionHeadersEnabled={false}
       initialNumToRender={initialRowCount}
+      // Small batches keep a tap from waiting behind rows that are still off screen.
+      maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={30}
       windowSize={5}
     />
   );
