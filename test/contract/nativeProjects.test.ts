@@ -87,6 +87,18 @@ describe('iOS project', () => {
     expect(declaration).toContain(`<string>${reason}</string>`);
   });
 
+  it('names the scene delegate in the scene manifest', () => {
+    expect(readText('ios/CoverTrail/Info.plist')).toMatch(
+      /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate</,
+    );
+  });
+
+  it('starts React Native in a window of the connected scene', () => {
+    expect(readText('ios/CoverTrail/AppDelegate.swift')).toMatch(
+      /class SceneDelegate.*UIWindow\(windowScene: windowScene\).*startReactNative/s,
+    );
+  });
+
   it('declares no collected data', () => {
     expect(privacyManifest).toMatch(/NSPrivacyCollectedDataTypes<\/key>\s*<array\/>/);
   });
