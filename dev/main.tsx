@@ -1,3 +1,4 @@
+import './preview/addAccessibilityMethods';
 import './preview/setReactNativeVersion';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/app/App';

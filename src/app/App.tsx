@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { refreshEnvironment } from '../features/store/sessionThunks';
 import { createAppStore } from '../features/store/store';
 import type { Services } from '../shared/services/services';
+import { ReducedMotionProvider } from '../shared/theme/ReducedMotionProvider';
 import { ColorSchemeContext } from '../shared/theme/useTheme';
 import { DialogProvider } from '../shared/ui/overlay/DialogProvider';
 import { OverlayProvider } from '../shared/ui/overlay/OverlayProvider';
@@ -28,13 +29,15 @@ export const App = ({ services }: AppProps) => {
       <ColorSchemeContext value={colorScheme}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <ToastProvider>
-              <OverlayProvider>
-                <DialogProvider>
-                  <LaunchGate />
-                </DialogProvider>
-              </OverlayProvider>
-            </ToastProvider>
+            <ReducedMotionProvider>
+              <ToastProvider>
+                <OverlayProvider>
+                  <DialogProvider>
+                    <LaunchGate />
+                  </DialogProvider>
+                </OverlayProvider>
+              </ToastProvider>
+            </ReducedMotionProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </ColorSchemeContext>

@@ -1,7 +1,7 @@
-import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector } from '../../features/store/hooks';
 import { selectSettings } from '../../features/store/selectors';
 import { WelcomeScreen } from '../../screens/settings/WelcomeScreen';
+import { useIsMotionReduced } from '../../shared/theme/ReducedMotionProvider';
 import { appealScreens } from './appealScreens';
 import { costScreens } from './costScreens';
 import { deadlineScreens } from './deadlineScreens';
@@ -16,7 +16,7 @@ export const RootNavigator = () => {
   const hasAcceptedDisclaimer = useAppSelector(
     state => selectSettings(state).disclaimerAcceptedAt !== null,
   );
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const animation = useIsMotionReduced() ? 'none' : 'default';
   return (
     <RootStack.Navigator screenOptions={{ headerShown: false, animation }}>
       {hasAcceptedDisclaimer ? (

@@ -10,6 +10,7 @@ import { contentColumn, radius, spacing } from '../../shared/theme/metrics';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
+import { tabListProps } from '../../shared/ui/tabListProps';
 import { Touchable } from '../../shared/ui/Touchable';
 
 const tabsByRoute = {
@@ -23,7 +24,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...tabListProps} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { icon, label } = tabsByRoute[route.name as keyof TabRoutes];
           const isSelected = index === state.index;

@@ -5,6 +5,7 @@ import { subscribeToReminderPresses } from '../../features/reminders/reminderThu
 import { useAppDispatch } from '../../features/store/hooks';
 import { t } from '../../shared/i18n/translate';
 import type { RootRoutes } from '../../shared/navigation/routes';
+import { useOverlayRegistry } from '../../shared/ui/overlay/OverlayProvider';
 import { useToast } from '../../shared/ui/overlay/ToastProvider';
 
 type RootNavigation = NavigationContainerRef<RootRoutes>;
@@ -24,16 +25,21 @@ const openTarget = (navigation: RootNavigation, target: ReminderTarget): void =>
 export const useReminderNavigation = (navigation: RootNavigation, isReady: boolean): void => {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const { closeOverlays } = useOverlayRegistry();
   useEffect(() => {
     if (!isReady) {
       return undefined;
     }
     return dispatch(
-      subscribeToReminderPresses(target =>
-        target
-          ? openTarget(navigation, target)
-          : showToast({ tone: 'error', message: t('reminders.recordGone') }),
-      ),
+      subscribeToReminderPresses(target => {
+        if (!target) {
+          showToast({ tone: 'error', message: t('reminders.recordGone') });
+          return;
+        }
+        // An open dialog would appear to ask about the reminder's record, but act on its own.
+        closeOverlays();
+        openTarget(navigation, target);
+      }),
     );
-  }, [dispatch, isReady, navigation, showToast]);
+  }, [closeOverlays, dispatch, isReady, navigation, showToast]);
 };

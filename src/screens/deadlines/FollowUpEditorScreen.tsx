@@ -96,6 +96,7 @@ export const FollowUpEditorScreen = ({
         name="title"
         label={t('deadlines.editor.titleLabel')}
         autoCapitalize="sentences"
+        autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('dueDate')}
       />
@@ -112,6 +113,7 @@ export const FollowUpEditorScreen = ({
         name="dueDate"
         label={t('deadlines.editor.dueDateLabel')}
         locale={locale}
+        isLastField
       />
       <FieldShortcuts
         form={form}

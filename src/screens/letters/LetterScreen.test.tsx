@@ -164,8 +164,8 @@ describe('saving and exporting', () => {
   it('includes an unsaved edit in the PDF and in the version', async () => {
     const services = await openLetter();
     await pressControl('Edit');
-    const { defaultValue } = screen.getByLabelText('Letter text').props;
-    await fillField('Letter text', `${defaultValue}\n\nPlease call after 3 pm.`);
+    const { value } = screen.getByLabelText('Letter text').props;
+    await fillField('Letter text', `${value}\n\nPlease call after 3 pm.`);
 
     await pressControl('Export PDF');
 

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Appeal } from '../../features/appeals/appeal';
 import { selectAppealLetters } from '../../features/appeals/appealSelectors';
 import { describeLetterVersion } from '../../features/letters/describeLetterVersion';
@@ -45,6 +48,9 @@ export const LetterWorkspace = ({
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootScreenProps<'Letter'>['navigation']>();
   const showToast = useToast();
+  const insets = useSafeAreaInsets();
+  // The view's frame excludes the top inset, and the keyboard covers the footer's bottom inset.
+  const keyboardOffset = insets.top - insets.bottom;
   const versions = useAppSelector(state => selectAppealLetters(state, appealId));
   const savedVersion = useAppSelector(state => selectUnchangedLetterVersion(state, appealId));
   const editing = useLetterEditing(appealId, letter, onChange);
@@ -67,7 +73,11 @@ export const LetterWorkspace = ({
   }, [shouldRegenerate]);
 
   return (
-    <>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.workspace}
+    >
       <ScreenHeader
         title={t('letters.title')}
         trailing={
@@ -107,7 +117,9 @@ export const LetterWorkspace = ({
           <LetterPaper body={letter.body} />
         </LetterScrollView>
       )}
-      <LetterFooter {...footerProps} />
-    </>
+      <LetterFooter {...footerProps} isEditing={editing.isEditing} />
+    </KeyboardAvoidingView>
   );
 };
+
+const styles = StyleSheet.create({ workspace: { flex: 1 } });

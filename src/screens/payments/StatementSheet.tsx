@@ -14,6 +14,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { IconTile } from '../../shared/ui/IconTile';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Sheet } from '../../shared/ui/overlay/Sheet';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { useAsyncAction } from '../../shared/ui/useAsyncAction';
 import { useDelayedFlag } from '../../shared/ui/useDelayedFlag';
 
@@ -33,10 +34,11 @@ export const StatementSheet = ({ year, onClose }: StatementSheetProps) => {
     await dispatch(shareStatementFile(file));
   }, t('payments.statement.failed'));
   const isProgressVisible = useDelayedFlag(isExporting);
+  useAnnouncement(isProgressVisible ? t('payments.statement.preparing') : undefined);
 
   return (
     <Sheet title={t('payments.statement.title', { year })} onClose={onClose}>
-      <View aria-live="polite" style={styles.status}>
+      <View style={styles.status}>
         {isProgressVisible && (
           <ActivityIndicator color={colors.accent} aria-label={t('common.loading')} />
         )}

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { Payment } from '../../features/payments/payment';
 import {
   createPaymentFormSchema,
@@ -77,6 +78,8 @@ export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => 
     form.reset(toPaymentFormValues({ ...savedFields, note: null }, locale), {
       keepFieldsRef: true,
     });
+    // A tap on a button does not blur the date, and focusing a focused input selects nothing.
+    Keyboard.dismiss();
     form.setFocus('fillDate');
   };
 

@@ -44,8 +44,7 @@ export const LeadDaysScreen = () => {
         name="customDays"
         label={t('settings.leadDays.customLabel')}
         hint={t('settings.leadDays.customHint', { maximum: MAX_LEAD_DAYS })}
-        {...inputPresets.literal}
-        keyboardType="numbers-and-punctuation"
+        {...inputPresets.numberList}
         isOptional
         isLastField
       />

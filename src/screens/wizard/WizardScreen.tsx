@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useReducedMotion } from 'react-native-reanimated';
 import { REVIEW_POSITION } from '../../features/wizard/questions';
 import { getResumePath } from '../../features/wizard/resumePath';
 import { isDraftStarted } from '../../features/wizard/wizardDraft';
 import type { RootScreenProps } from '../../shared/navigation/routes';
+import { useIsMotionReduced } from '../../shared/theme/ReducedMotionProvider';
 import { QuestionScreen } from './QuestionScreen';
 import { ReviewScreen } from './ReviewScreen';
 import { useOpenedSession, type WizardSession, WizardSessionContext } from './wizardSession';
@@ -32,7 +32,7 @@ const buildInitialRoutes = ({ isReviewOnly, openedDraft, readContext }: WizardSe
 
 export const WizardScreen = (props: RootScreenProps<'Wizard'>) => {
   const session = useOpenedSession(props);
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const animation = useIsMotionReduced() ? 'none' : 'default';
 
   const savePosition = (position: string | undefined) =>
     session

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { typography } from '../theme/metrics';
@@ -6,6 +7,7 @@ import { useColors } from '../theme/useTheme';
 export type TextColor = Tone | 'text' | 'onFill';
 
 type AppTextProps = TextProps & {
+  ref?: Ref<Text>;
   variant?: keyof typeof typography;
   /** `neutral` is the secondary text color. */
   color?: TextColor;

@@ -1,5 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import type { Tone } from '../theme/colors';
 import { radius, spacing } from '../theme/metrics';
 import { useColors } from '../theme/useTheme';
@@ -24,22 +30,26 @@ export const Banner = ({
   tone = 'accent',
   actions = [],
   style,
-}: BannerProps) => (
-  <View style={[styles.banner, { backgroundColor: useColors().tints[tone] }, style]}>
-    <Icon icon={icon} color={tone} size={22} />
-    <View style={styles.text}>
-      {!!title && <AppText variant="button">{title}</AppText>}
-      <AppText variant="label">{message}</AppText>
-      {actions.length > 0 && (
-        <View style={styles.actions}>
-          {actions.map(action => (
-            <TextButton key={action.label} {...action} color={tone} />
-          ))}
-        </View>
-      )}
+}: BannerProps) => {
+  // At the default text size, an action's touch target already pads its label. Larger text fills it.
+  const marginBottom = useWindowDimensions().fontScale > 1.3 ? 0 : -spacing.md;
+  return (
+    <View style={[styles.banner, { backgroundColor: useColors().tints[tone] }, style]}>
+      <Icon icon={icon} color={tone} size={22} />
+      <View style={styles.text}>
+        {!!title && <AppText variant="button">{title}</AppText>}
+        <AppText variant="label">{message}</AppText>
+        {actions.length > 0 && (
+          <View style={[styles.actions, { marginBottom }]}>
+            {actions.map(action => (
+              <TextButton key={action.label} {...action} color={tone} />
+            ))}
+          </View>
+        )}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   banner: {
@@ -49,10 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   text: { flex: 1, gap: 2 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.xxl,
-    marginBottom: -spacing.md,
-  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl },
 });

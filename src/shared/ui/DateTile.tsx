@@ -13,10 +13,10 @@ export const DateTile = ({ date, tone = 'accent' }: DateTileProps) => (
     aria-label={formatDate(date, 'long')}
     style={[styles.tile, { backgroundColor: useColors().tints[tone] }]}
   >
-    <AppText variant="micro" color={tone} maxFontSizeMultiplier={1.4}>
+    <AppText aria-hidden variant="micro" color={tone} maxFontSizeMultiplier={1.4}>
       {formatDate(date, 'shortMonth').toUpperCase()}
     </AppText>
-    <AppText variant="value" color={tone} maxFontSizeMultiplier={1.4}>
+    <AppText aria-hidden variant="value" color={tone} maxFontSizeMultiplier={1.4}>
       {formatDate(date, 'day')}
     </AppText>
   </View>

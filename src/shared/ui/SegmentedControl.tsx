@@ -5,6 +5,7 @@ import { useMotionDuration } from '../theme/useMotionDuration';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './option';
+import { tabListProps } from './tabListProps';
 import { Touchable } from './Touchable';
 
 export const SegmentedControl = <Value,>({
@@ -19,7 +20,7 @@ export const SegmentedControl = <Value,>({
   const segmentPercent = 100 / options.length;
   return (
     <View style={styles.track}>
-      <View role="tablist" aria-label={label} style={styles.segments}>
+      <View {...tabListProps} aria-label={label} style={styles.segments}>
         <Animated.View
           style={[
             styles.thumb,

@@ -1,6 +1,7 @@
 import { type DimensionValue } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { radius } from '../theme/metrics';
+import { useIsMotionReduced } from '../theme/ReducedMotionProvider';
 import { useColors } from '../theme/useTheme';
 
 const pulse = {
@@ -14,7 +15,7 @@ type SkeletonProps = { height: number; width?: DimensionValue };
 /** A pulsing placeholder for content that is loading. */
 export const Skeleton = ({ height, width = '100%' }: SkeletonProps) => {
   const backgroundColor = useColors().track;
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <Animated.View
       style={[

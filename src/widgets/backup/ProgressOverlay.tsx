@@ -1,12 +1,12 @@
 import { Portal } from '@gorhom/portal';
-import { useContext, useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { radius, spacing } from '../../shared/theme/metrics';
 import { useMotionDuration } from '../../shared/theme/useMotionDuration';
 import { createThemedStyles, useColors } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
-import { OverlayContext } from '../../shared/ui/overlay/OverlayProvider';
+import { useModalBehavior } from '../../shared/ui/overlay/useModalBehavior';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 
 // The delay runs on the UI thread, because parsing a large backup blocks JavaScript timers.
 const delayedFadeIn = {
@@ -17,20 +17,20 @@ const delayedFadeIn = {
 
 type ProgressOverlayProps = { label: string };
 
-/** Blocks touches at once, and becomes visible after 300 ms. */
+/** Blocks touches and Android's Back at once, and becomes visible after 300 ms. */
 export const ProgressOverlay = ({ label }: ProgressOverlayProps) => {
   const styles = useStyles();
   const colors = useColors();
   const animationDuration = useMotionDuration('short');
-  const registerOverlay = useContext(OverlayContext);
-  useEffect(() => registerOverlay(), [registerOverlay]);
+  useModalBehavior();
+  useAnnouncement(label);
   return (
     <Portal>
       <View style={styles.touchBlocker} collapsable={false}>
         <Animated.View style={[styles.backdrop, delayedFadeIn, { animationDuration }]}>
           <View style={styles.panel}>
             <ActivityIndicator size="large" color={colors.accent} aria-label={label} />
-            <AppText role="alert" aria-live="polite" variant="rowTitle" isCentered>
+            <AppText role="alert" variant="rowTitle" isCentered>
               {label}
             </AppText>
           </View>

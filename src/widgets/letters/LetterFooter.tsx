@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
-import { createThemedStyles } from '../../shared/theme/useTheme';
+import { createThemedStyles, useIsLargeText } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { EqualRow } from '../../shared/ui/EqualRow';
@@ -14,18 +14,30 @@ type LetterFooterProps = {
   /** Omit for a stored version. */
   onSave?: () => void;
   isSaving?: boolean;
+  /** Leaves more of the space above the keyboard to the editor. */
+  isEditing?: boolean;
 };
 
-export const LetterFooter = ({ onExport, isExporting, onSave, isSaving }: LetterFooterProps) => {
+export const LetterFooter = ({
+  onExport,
+  isExporting,
+  onSave,
+  isSaving,
+  isEditing,
+}: LetterFooterProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const isExportVisible = !(isEditing && isLargeText);
   return (
     <View style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>
-      <AppText variant="caption" color="neutral" maxFontSizeMultiplier={1.2} isCentered>
-        {t('letters.notAdvice')}
-        {/* Android's share sheet does not always offer Print. */}
-        {Platform.OS === 'android' && `\n${t('letters.androidPrinting')}`}
-      </AppText>
+      {!isEditing && (
+        <AppText variant="caption" color="neutral" maxFontSizeMultiplier={1.2} isCentered>
+          {t('letters.notAdvice')}
+          {/* Android's share sheet does not always offer Print. */}
+          {Platform.OS === 'android' && `\n${t('letters.androidPrinting')}`}
+        </AppText>
+      )}
       <EqualRow>
         {onSave && (
           <Button
@@ -35,12 +47,14 @@ export const LetterFooter = ({ onExport, isExporting, onSave, isSaving }: Letter
             isBusy={isSaving}
           />
         )}
-        <Button
-          label={t('letters.actions.exportPdf')}
-          icon={Share}
-          onPress={onExport}
-          isBusy={isExporting}
-        />
+        {isExportVisible && (
+          <Button
+            label={t('letters.actions.exportPdf')}
+            icon={Share}
+            onPress={onExport}
+            isBusy={isExporting}
+          />
+        )}
       </EqualRow>
     </View>
   );

@@ -42,7 +42,7 @@ const MonthColumn = memo(({ month, amount, isSelected, onSelect }: MonthColumnPr
       aria-checked={isSelected}
       aria-label={t('payments.monthChart.column', { month: monthLabel, amount })}
       onPress={() => onSelect(month)}
-      style={styles.column}
+      style={({ pressed }) => [styles.column, pressed && styles.pressedColumn]}
     >
       <AppText
         variant={isSelected ? 'chip' : 'caption'}
@@ -112,5 +112,6 @@ const styles = StyleSheet.create({
   bars: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', paddingTop: BAR_AREA_HEIGHT + spacing.md },
+  pressedColumn: { opacity: 0.5 },
   selectedLabel: { fontWeight: '700' },
 });

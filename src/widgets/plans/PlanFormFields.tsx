@@ -97,6 +97,7 @@ export const PlanFormFields = ({ control, locale }: PlanFormFieldsProps) => {
           name="formularyTier"
           label={t('plans.editor.formularyTier')}
           hint={t('plans.editor.formularyTierHint')}
+          autoCorrect={false}
         />
         <FormTextField
           {...optionalProps}

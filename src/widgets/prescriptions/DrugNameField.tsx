@@ -1,4 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
+import { useContext, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDrugSuggestions } from '../../features/drugSearch/useDrugSuggestions';
 import type { Prescription } from '../../features/prescriptions/prescription';
@@ -7,6 +8,7 @@ import { spacing } from '../../shared/theme/metrics';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import { TextField, type TextFieldProps } from '../../shared/ui/form/TextField';
 import { Icon } from '../../shared/ui/Icon';
+import { RevealContext } from '../../shared/ui/screen/RevealContext';
 import { DrugSuggestionList } from './DrugSuggestionList';
 
 type DrugNameFieldProps = Pick<
@@ -21,8 +23,19 @@ type DrugNameFieldProps = Pick<
 /** A free-text drug name, with search suggestions below it. */
 export const DrugNameField = ({ onChange, ...fieldProps }: DrugNameFieldProps) => {
   const { suggestions, requestSuggestions, clearSuggestions } = useDrugSuggestions();
+  const hasSuggestions = suggestions.length > 0;
+  const revealView = useContext(RevealContext);
+  const containerRef = useRef<View>(null);
+
+  // The scroll view keeps only the caret above the keyboard, which would cover the list below it.
+  useEffect(() => {
+    if (hasSuggestions) {
+      revealView(containerRef.current);
+    }
+  }, [hasSuggestions, revealView]);
+
   return (
-    <View style={styles.container}>
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <TextField
         label={t('prescriptions.drugName.label')}
         placeholder={t('prescriptions.drugName.placeholder')}
@@ -38,7 +51,7 @@ export const DrugNameField = ({ onChange, ...fieldProps }: DrugNameFieldProps) =
           </View>
         }
       />
-      {suggestions.length > 0 && (
+      {hasSuggestions && (
         <DrugSuggestionList
           suggestions={suggestions}
           onSelect={({ name, rxcui }) => {

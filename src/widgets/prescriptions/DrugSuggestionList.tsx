@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { findCatalogDrug } from '../../features/drugSearch/catalogLookup';
 import { t } from '../../shared/i18n/translate';
 import type { DrugSearchResult } from '../../shared/services/drugSearch';
@@ -7,6 +6,7 @@ import { radius, spacing } from '../../shared/theme/metrics';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { DrugTile } from '../../shared/ui/DrugTile';
 import { ListRow } from '../../shared/ui/ListRow';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 
 const describeIngredients = (drugName: string): string | undefined => {
   const ingredients = findCatalogDrug(drugName)?.ingredients;
@@ -20,14 +20,7 @@ type DrugSuggestionListProps = {
 
 export const DrugSuggestionList = ({ suggestions, onSelect }: DrugSuggestionListProps) => {
   const styles = useStyles();
-  const count = suggestions.length;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(
-      t('prescriptions.drugName.suggestionCount', { count }),
-    );
-  }, [count]);
-
+  useAnnouncement(t('prescriptions.drugName.suggestionCount', { count: suggestions.length }));
   return (
     <View style={styles.list}>
       {suggestions.map(drug => (

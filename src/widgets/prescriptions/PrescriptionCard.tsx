@@ -62,6 +62,7 @@ export const PrescriptionCard = memo(
               <EqualRow>
                 <View
                   role="group"
+                  collapsable={false}
                   aria-label={t('prescriptions.card.spokenSupply', { count: supply.daysLeft })}
                   style={styles.supply}
                 >

@@ -4,6 +4,7 @@ import { t } from '../../shared/i18n/translate';
 import { radius, spacing } from '../../shared/theme/metrics';
 import { useColors } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 
 const describeDaysLeft = (count: number): string => {
   if (count < 0) {
@@ -17,11 +18,13 @@ type DeadlineSummaryProps = { deadline: CalendarDate; today: CalendarDate };
 export const DeadlineSummary = ({ deadline, today }: DeadlineSummaryProps) => {
   const daysLeft = countDaysBetween(today, deadline);
   const tone = daysLeft > 0 ? 'accent' : 'warning';
+  const dateLabel = formatDate(deadline, 'long');
+  useAnnouncement(`${t('wizard.deadline.label')} ${dateLabel}. ${describeDaysLeft(daysLeft)}`);
   return (
-    <View aria-live="polite" style={[styles.card, { backgroundColor: useColors().tints[tone] }]}>
+    <View style={[styles.card, { backgroundColor: useColors().tints[tone] }]}>
       <AppText variant="label">{t('wizard.deadline.label')}</AppText>
       <AppText variant="figure" maxFontSizeMultiplier={1.4}>
-        {formatDate(deadline, 'long')}
+        {dateLabel}
       </AppText>
       <AppText variant="button" color={tone}>
         {describeDaysLeft(daysLeft)}

@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { getRequiredAnswerLabel, type RequiredAnswer } from '../../features/letters/missingAnswers';
 import { t } from '../../shared/i18n/translate';
 import { radius, spacing } from '../../shared/theme/metrics';
@@ -8,6 +7,7 @@ import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { Touchable } from '../../shared/ui/Touchable';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 
 type MissingAnswerListProps = {
   answers: RequiredAnswer[];
@@ -17,9 +17,7 @@ type MissingAnswerListProps = {
 export const MissingAnswerList = ({ answers, onSelect }: MissingAnswerListProps) => {
   const styles = useStyles();
   const title = t('wizard.review.missing', { count: answers.length });
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <View style={styles.card}>
       <AppText role="alert" variant="value">

@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
+import { useAnnouncement } from '../useAnnouncement';
 
 export type FieldLabelProps = {
   label: string;
@@ -11,12 +12,27 @@ export type FieldLabelProps = {
   isOptional?: boolean;
 };
 
-type FieldFrameProps = FieldLabelProps & { children: ReactNode };
+/** What a screen reader says after the label and value of a text or select field. */
+export const getSpokenHint = ({ hint, error, isOptional }: Omit<FieldLabelProps, 'label'>) =>
+  [isOptional && t('common.optional'), error ?? hint].filter(Boolean).join('. ') || undefined;
+
+type FieldFrameProps = FieldLabelProps & {
+  children: ReactNode;
+  /** Hides the label from screen readers, for a control that speaks it. A group of choices cannot. */
+  isLabelOnControl?: boolean;
+};
 
 /** The label above a control, and its hint or error below. */
-export const FieldFrame = ({ label, hint, error, isOptional, children }: FieldFrameProps) => (
+export const FieldFrame = ({
+  label,
+  hint,
+  error,
+  isOptional,
+  isLabelOnControl,
+  children,
+}: FieldFrameProps) => (
   <View style={styles.frame}>
-    <View style={styles.labelRow} aria-hidden>
+    <View style={styles.labelRow} aria-hidden={isLabelOnControl}>
       <AppText variant="label" color="neutral" style={styles.label}>
         {label}
       </AppText>
@@ -39,11 +55,7 @@ export const FieldFrame = ({ label, hint, error, isOptional, children }: FieldFr
 type FieldErrorProps = { message?: string };
 
 export const FieldError = ({ message }: FieldErrorProps) => {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
   return message ? (
     <AppText role="alert" variant="chip" color="error" style={styles.message}>
       {message}

@@ -8,7 +8,7 @@ import { Icon } from '../Icon';
 import type { ChoiceProps } from '../option';
 import { OptionSheet } from '../overlay/OptionSheet';
 import { Touchable } from '../Touchable';
-import { FieldFrame, type FieldLabelProps } from './FieldFrame';
+import { FieldFrame, type FieldLabelProps, getSpokenHint } from './FieldFrame';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
 
 export type SelectFieldProps<Value> = ChoiceProps<Value> & FieldLabelProps;
@@ -24,9 +24,10 @@ export const SelectField = <Value,>({
   const selectedOption = options.find(option => option.value === value);
   const valueLabel = selectedOption?.label ?? t('common.choose');
   return (
-    <FieldFrame {...labelProps}>
+    <FieldFrame {...labelProps} isLabelOnControl>
       <Touchable
         aria-label={`${labelProps.label}, ${valueLabel}`}
+        accessibilityHint={getSpokenHint(labelProps)}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(true)}
         style={[boxStyles.box, styles.select, !!labelProps.error && boxStyles.invalid]}

@@ -1,9 +1,9 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { size, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
-import { FieldFrame, type FieldLabelProps } from './FieldFrame';
+import { FieldFrame, type FieldLabelProps, getSpokenHint } from './FieldFrame';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
 
 export type TextFieldProps = FieldLabelProps &
@@ -24,6 +24,7 @@ const nextFieldProps: TextInputProps = {
 const multilineProps: TextInputProps = { scrollEnabled: false, textAlignVertical: 'top' };
 
 export const TextField = ({
+  ref,
   label,
   hint,
   error,
@@ -38,12 +39,23 @@ export const TextField = ({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const singleLineProps: TextInputProps = isLastField ? { returnKeyType: 'done' } : nextFieldProps;
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  // iOS applies `selectTextOnFocus` only to `focus()`, not to a tap or the Next key.
+  const applySelectTextOnFocus = () => {
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus && inputProps.value) {
+      inputRef.current?.setSelection(0, inputProps.value.length);
+    }
+  };
+
   return (
-    <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional}>
+    <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional} isLabelOnControl>
       <View style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
-          accessibilityHint={error ?? hint}
+          accessibilityHint={getSpokenHint({ hint, error, isOptional })}
           autoComplete="off"
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.neutral}
@@ -51,6 +63,7 @@ export const TextField = ({
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
+            applySelectTextOnFocus();
             onFocus?.(event);
           }}
           onBlur={event => {

@@ -10,11 +10,20 @@ export const inputPresets = {
     autoCorrect: false,
     selectTextOnFocus: true,
   },
+  // Android's numeric keypad can lack a comma and a space. This keyboard has both, and a digit row.
+  numberList: {
+    keyboardType: Platform.select({
+      android: 'visible-password',
+      default: 'numbers-and-punctuation',
+    } as const),
+    autoCorrect: false,
+  },
   properName: { autoCapitalize: 'words', autoCorrect: false, spellCheck: false },
   identifier: { autoCapitalize: 'characters', autoCorrect: false, spellCheck: false },
   literal: { autoCapitalize: 'none', autoCorrect: false, spellCheck: false },
   phone: { keyboardType: 'phone-pad' },
   email: { keyboardType: 'email-address', autoCapitalize: 'none', autoCorrect: false },
   address: { multiline: true, autoCapitalize: 'words', autoCorrect: false },
-  paragraph: { multiline: true, autoCapitalize: 'sentences' },
+  // Free text contains drug names and IDs, so a misspelling is underlined instead of replaced.
+  paragraph: { multiline: true, autoCapitalize: 'sentences', autoCorrect: false, spellCheck: true },
 } satisfies Record<string, TextInputProps>;

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
 import type * as v from 'valibot';
 import { t } from '../../i18n/translate';
-import { useDialog } from '../overlay/DialogProvider';
+import { useDialog, useIsDialogOpen } from '../overlay/DialogProvider';
 import { useAsyncAction } from '../useAsyncAction';
 
 type FormScreenOptions<Values extends FieldValues, Output> = {
@@ -25,6 +25,7 @@ export const useFormScreen = <Values extends FieldValues, Output>({
 }: FormScreenOptions<Values, Output>) => {
   const navigation = useNavigation();
   const showDialog = useDialog();
+  const isDialogOpen = useIsDialogOpen();
   const form = useForm<Values, unknown, Output>({
     resolver: standardSchemaResolver(schema),
     defaultValues,
@@ -54,11 +55,14 @@ export const useFormScreen = <Values extends FieldValues, Output>({
     }
   };
 
-  const [submit, isSubmitting] = useAsyncAction(async () => {
+  const [submit, isPending] = useAsyncAction(async () => {
     if (!isClosedRef.current) {
       await form.handleSubmit(output => onSave(output, close))();
     }
   });
+
+  // While `onSave` awaits a dialog, the form is waiting for the user and shows no spinner.
+  const isSubmitting = isPending && !isDialogOpen;
 
   return { form, submit, isSubmitting, close };
 };

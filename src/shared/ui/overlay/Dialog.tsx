@@ -6,6 +6,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { EqualRow } from '../EqualRow';
 import { Overlay } from './Overlay';
+import { useTitleFocus } from './useTitleFocus';
 
 export type DialogOptions = {
   title: string;
@@ -32,6 +33,7 @@ export const Dialog = ({
   onResult,
 }: DialogProps) => {
   const styles = useStyles();
+  const titleRef = useTitleFocus();
   return (
     <Overlay
       label={title}
@@ -40,7 +42,7 @@ export const Dialog = ({
       panelStyle={styles.panel}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="title" isCentered>
+        <AppText ref={titleRef} role="heading" variant="title" isCentered>
           {title}
         </AppText>
         <AppText color="neutral" isCentered>

@@ -11,6 +11,10 @@ const DialogContext = createContext<ShowDialog>(() => {
 /** Returns a function that opens a dialog and resolves to the user's choice. */
 export const useDialog = (): ShowDialog => useContext(DialogContext);
 
+const IsDialogOpenContext = createContext(false);
+
+export const useIsDialogOpen = (): boolean => useContext(IsDialogOpenContext);
+
 type DialogProviderProps = { children: ReactNode };
 
 export const DialogProvider = ({ children }: DialogProviderProps) => {
@@ -27,7 +31,7 @@ export const DialogProvider = ({ children }: DialogProviderProps) => {
   );
   return (
     <DialogContext value={showDialog}>
-      {children}
+      <IsDialogOpenContext value={request !== null}>{children}</IsDialogOpenContext>
       {request && (
         <Dialog
           {...request.options}

@@ -1,19 +1,10 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useContext, useEffect } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useMotionDuration } from '../../theme/useMotionDuration';
 import { createThemedStyles } from '../../theme/useTheme';
-import { OverlayContext } from './OverlayProvider';
+import { useModalBehavior } from './useModalBehavior';
 
 const fadeIn = { from: { opacity: 0 } };
 const slideIn = { from: { opacity: 0, transform: [{ translateY: 32 }] } };
@@ -31,30 +22,15 @@ type OverlayProps = {
 export const Overlay = ({ label, position, onClose, panelStyle, children }: OverlayProps) => {
   const styles = useStyles();
   const animationDuration = useMotionDuration('short');
-  const registerOverlay = useContext(OverlayContext);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    return registerOverlay();
-  }, [registerOverlay]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useModalBehavior(onClose);
 
   return (
     <Portal>
       <View
         role="dialog"
-        aria-modal
         aria-label={label}
+        // A flattened view would not receive VoiceOver's escape gesture.
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, styles[position]]}
       >

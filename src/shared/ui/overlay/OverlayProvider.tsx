@@ -1,11 +1,37 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
-import { createContext, type ReactNode, useCallback, useState } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Registers an open overlay, and returns the function that unregisters it. */
-export const OverlayContext = createContext<() => () => void>(() => {
-  throw new Error('Overlay requires an OverlayProvider ancestor');
-});
+type OverlayRegistry = {
+  /** Returns the function that unregisters the overlay. */
+  registerOverlay: (onClose: () => void) => () => void;
+  closeOverlays: () => void;
+};
+
+const createOverlayRegistry = (onCountChange: (openCount: number) => void): OverlayRegistry => {
+  const closeHandlers = new Set<() => void>();
+  return {
+    registerOverlay: onClose => {
+      closeHandlers.add(onClose);
+      onCountChange(closeHandlers.size);
+      return () => {
+        closeHandlers.delete(onClose);
+        onCountChange(closeHandlers.size);
+      };
+    },
+    closeOverlays: () => closeHandlers.forEach(onClose => onClose()),
+  };
+};
+
+const OverlayContext = createContext<OverlayRegistry | null>(null);
+
+export const useOverlayRegistry = (): OverlayRegistry => {
+  const registry = useContext(OverlayContext);
+  if (!registry) {
+    throw new Error('useOverlayRegistry requires an OverlayProvider ancestor');
+  }
+  return registry;
+};
 
 type OverlayProviderProps = { children: ReactNode };
 
@@ -15,13 +41,11 @@ type OverlayProviderProps = { children: ReactNode };
  */
 export const OverlayProvider = ({ children }: OverlayProviderProps) => {
   const [openCount, setOpenCount] = useState(0);
-  const registerOverlay = useCallback(() => {
-    setOpenCount(count => count + 1);
-    return () => setOpenCount(count => count - 1);
-  }, []);
+  const [registry] = useState(() => createOverlayRegistry(setOpenCount));
   return (
-    <OverlayContext value={registerOverlay}>
+    <OverlayContext value={registry}>
       <PortalProvider shouldAddRootHost={false}>
+        {/* This replaces `aria-modal` on the overlay, which would also hide a toast. */}
         <View style={styles.content} aria-hidden={openCount > 0} collapsable={false}>
           {children}
         </View>

@@ -8,17 +8,20 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Overlay } from './Overlay';
+import { useTitleFocus } from './useTitleFocus';
 
 type SheetProps = { title: string; onClose: () => void; children: ReactNode };
 
 /** A bottom sheet for choices. Text fields belong on a screen, which avoids the keyboard. */
 export const Sheet = ({ title, onClose, children }: SheetProps) => {
   const styles = useStyles();
+  const titleRef = useTitleFocus();
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} position="bottom" onClose={onClose} panelStyle={styles.panel}>
       <View style={styles.header}>
         <AppText
+          ref={titleRef}
           role="heading"
           variant="title"
           maxFontSizeMultiplier={1.4}

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../useAnnouncement';
 import { Toast, type ToastOptions } from './Toast';
 
 const SHORT_TIMEOUT_MS = 3000;
@@ -21,7 +21,7 @@ export const ToastProvider = ({ children }: ToastProviderProps) => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timeoutMs = toast.action || toast.tone === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
     const timer = setTimeout(() => setToast(null), timeoutMs);
     return () => clearTimeout(timer);
