@@ -60,6 +60,7 @@ export const costStates: ScreenState[] = [
   createState('by-prescription-zero', 'empty', ...logZeroPayment, showByPrescription),
   createState('editor', 'sample', openEditor),
   createState('editor-add-another', 'sample', openEditor, pressSaveAndAdd),
+  createState('editor-calendar', 'sample', openEditor, press('Open calendar for Fill date')),
   createState('editor-duplicate', 'sample', openEditor, pressSaveAndAdd, pressSave),
   createState('editor-edit', 'sample', openFirstRow, openFirstPayment),
   createState('editor-extreme', 'extreme', openEditor),
