@@ -4,6 +4,7 @@ import { calculateDeadline } from '../../src/features/appeals/deadline';
 import type { StatusChange } from '../../src/features/appeals/statusChange';
 import type { Dataset } from '../../src/features/database/tables';
 import { createFollowUp, type FollowUp } from '../../src/features/deadlines/followUp';
+import { createLetterText } from '../../src/features/letters/letterText';
 import type { LetterVersion } from '../../src/features/letters/letterVersion';
 import type { Payment } from '../../src/features/payments/payment';
 import { createPlanSnapshot, type Plan } from '../../src/features/plans/plan';
@@ -86,6 +87,7 @@ export const buildAppeal = ({
   appealWindowDays,
   deadline: calculateDeadline(denialDate, appealWindowDays),
   snoozedUntil: null,
+  benefitsFollowUpId: null,
   status: 'draft',
   level: 'first_appeal',
   submittedAt: null,
@@ -106,6 +108,8 @@ export const buildAppeal = ({
   ...overrides,
 });
 
+const DEFAULT_INPUT_HASH = createLetterText(buildAppeal(), '2025-01-01').inputHash;
+
 export const buildStatusChange = (
   overrides: Overrides<StatusChange, 'appealId' | 'from' | 'to'>,
 ): StatusChange => ({
@@ -117,6 +121,7 @@ export const buildStatusChange = (
   ...overrides,
 });
 
+/** By default, an edited letter that is up to date with the default appeal. */
 export const buildLetterVersion = (
   overrides: Overrides<LetterVersion, 'appealId'>,
 ): LetterVersion => ({
@@ -124,7 +129,7 @@ export const buildLetterVersion = (
   version: 1,
   level: 'first_appeal',
   body: 'Please reconsider your decision.\n\nSincerely,\n\nMaya Torres',
-  inputHash: '',
+  inputHash: DEFAULT_INPUT_HASH,
   pdfPath: null,
   createdAt: CREATED_AT,
   ...overrides,

@@ -40,7 +40,16 @@ export const buildFullDataset = (text = 'Zoë’s “note” #3 <&> 💊'): Data
     ],
     followUps: [buildFollowUp({ appealId, dueDate: '2027-01-20', title: text })],
     letterVersions: [buildLetterVersion({ appealId, body: text })],
-    letterDrafts: [{ id: createId(), appealId, body: text, inputHash: '', isEdited: true }],
+    letterDrafts: [
+      {
+        id: createId(),
+        appealId,
+        level: 'first_appeal',
+        body: text,
+        inputHash: '',
+        isEdited: true,
+      },
+    ],
     wizardDrafts: [
       {
         id: createId(),

@@ -6,6 +6,7 @@ import {
   buildPrescription,
   type DatasetOverrides,
 } from '../../dev/scenarios/buildRows';
+import { buildScenarioLetter } from '../../dev/scenarios/buildScenarioLetter';
 import type { Appeal } from '../../src/features/appeals/appeal';
 import { selectRequiredAppeal } from '../../src/features/appeals/appealSelectors';
 import { createPlanSnapshot, type PlanType } from '../../src/features/plans/plan';
@@ -39,11 +40,13 @@ export const buildAppealDataset = ({
     }),
     '2026-12-02',
   );
+  const { inputHash } = buildScenarioLetter(appeal);
   return {
     prescriptions: prescription ? [prescription] : [],
     appeals: [appeal],
     statusChanges,
-    letterVersions: appeal.status === 'draft' ? [] : [buildLetterVersion({ appealId: APPEAL_ID })],
+    letterVersions:
+      appeal.status === 'draft' ? [] : [buildLetterVersion({ appealId: APPEAL_ID, inputHash })],
   };
 };
 

@@ -1,6 +1,7 @@
 import { getLevelLabel, getReasonLabel } from '../../src/features/appeals/appealLabels';
 import type { AppealLevel, DenialReason } from '../../src/features/appeals/appeal';
 import { getFollowOnQuestions } from '../../src/features/letters/followOnQuestions';
+import { isOutsideReview } from '../../src/features/letters/letterLevel';
 import type { PlanType } from '../../src/features/plans/plan';
 import { PLAN_TYPE_OPTIONS } from '../../src/features/plans/planTypeOptions';
 import type { QuestionId } from '../../src/features/wizard/questions';
@@ -78,6 +79,7 @@ export const createWizardDriver = ({ pressControl, fillField, pressContinue }: C
         hasLevelQuestion && (async () => input.level && selectOption(getLevelLabel(input.level))),
       reason: () => selectOption(getReasonLabel(input.denialReason)),
       reasonText: () => fillGivenField('The reason on your notice', input.denialReasonText),
+      outsideOffice: isOutsideReview(input.level ?? 'first_appeal') && (async () => undefined),
       deadline: () => fillGivenField('Days to appeal', input.windowDays),
       diagnosis: () => fillGivenField('Diagnosis', input.diagnosis),
       priorTreatments: () => fillGivenField('Prior treatments', input.priorTreatments),

@@ -20,6 +20,10 @@ export const answersSchema = v.object({
   address: paragraphColumn,
   /** Non-null when a caregiver writes for the patient. */
   representative: v.nullable(v.object({ name: lineColumn, relationship: lineColumn })),
+  /** The recipient of an external review or a hearing request. It applies only to its `level`. */
+  outsideOffice: v.nullable(
+    v.object({ level: lineColumn, address: paragraphColumn, fax: lineColumn }),
+  ),
   enclosureIds: v.array(lineColumn),
 });
 export type Answers = v.InferOutput<typeof answersSchema>;
@@ -40,5 +44,6 @@ export const EMPTY_ANSWERS: Answers = {
   email: '',
   address: '',
   representative: null,
+  outsideOffice: null,
   enclosureIds: [],
 };

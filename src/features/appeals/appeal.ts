@@ -79,6 +79,8 @@ export const appealSchema = v.object({
   deadline: dateColumn,
   /** The date of one extra reminder. Snoozing never moves a deadline. */
   snoozedUntil: v.nullable(dateColumn),
+  /** The follow-up to ask for continued Medicaid benefits. The user may have deleted it since. */
+  benefitsFollowUpId: v.nullable(idColumn),
   status: v.picklist(APPEAL_STATUSES),
   /** The level that the next letter addresses. */
   level: v.picklist(APPEAL_LEVELS),

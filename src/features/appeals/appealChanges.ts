@@ -29,6 +29,7 @@ export const buildAppealCreation = (fields: NewAppealFields, now: Date): Change[
       ...fields,
       deadline: calculateDeadline(fields.denialDate, fields.appealWindowDays),
       snoozedUntil: null,
+      benefitsFollowUpId: null,
       status: 'draft',
       submittedAt: null,
       submitMethod: null,

@@ -69,14 +69,24 @@ export const createApprovalSchema = ({ denialDate }: Appeal, locale: string) =>
     note: createOptionalField(paragraphField),
   });
 
-export const createDenialSchema = ({ submittedAt }: Appeal, locale: string, today: CalendarDate) =>
+/** `appeal` is undefined until the wizard has created it. */
+export const createDenialDateField = (
+  appeal: Appeal | undefined,
+  locale: string,
+  today: CalendarDate,
+) =>
+  appeal?.submittedAt
+    ? createDateField(locale, {
+        maxDate: appeal.submittedAt,
+        tooLateMessage: t('appeals.errors.afterSubmission', {
+          date: formatDate(appeal.submittedAt),
+        }),
+      })
+    : createPastDateField(locale, today);
+
+export const createDenialSchema = (appeal: Appeal, locale: string, today: CalendarDate) =>
   v.object({
-    denialDate: submittedAt
-      ? createDateField(locale, {
-          maxDate: submittedAt,
-          tooLateMessage: t('appeals.errors.afterSubmission', { date: formatDate(submittedAt) }),
-        })
-      : createPastDateField(locale, today),
+    denialDate: createDenialDateField(appeal, locale, today),
     referenceNo: createOptionalField(lineField),
     appealWindowDays: createDayCountField(MIN_WINDOW_DAYS, MAX_WINDOW_DAYS),
   });

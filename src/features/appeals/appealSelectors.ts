@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { compareStrings } from '../../shared/collections';
-import { findMissingAnswers } from '../letters/missingAnswers';
 import {
   selectAppeals,
   selectAppealsById,
@@ -11,7 +10,6 @@ import {
 import type { RootState } from '../store/store';
 import { type Appeal, isAppealOpen } from './appeal';
 import { getFilingDeadline } from './deadline';
-import type { AppealProgress } from './nextStep';
 import { getEffectiveMoves, isSubmissionMove } from './statusChange';
 import { buildTimeline } from './timeline';
 
@@ -71,20 +69,6 @@ export const selectEffectiveMoves = createSelector([selectStatusHistory], getEff
 export const selectAppealLetters = createSelector(
   [createChildRowSelector(selectLetterVersions)],
   letters => [...letters].sort((left, right) => right.version - left.version),
-);
-
-export const selectAppealProgress = createSelector(
-  [
-    (_state: RootState, appeal: Appeal) => appeal,
-    (state: RootState, appeal: Appeal) => selectAppealLetters(state, appeal.id),
-    selectAppealPrescription,
-  ],
-  (appeal, letters, prescription): AppealProgress => ({
-    hasMissingAnswers: findMissingAnswers(appeal).length > 0,
-    hasLetter: letters.some(({ level }) => level === appeal.level),
-    hasPrescription: prescription !== undefined,
-    hasApprovalDate: !!prescription?.approvedThrough,
-  }),
 );
 
 /** The pending follow-up that the latest submission created for the plan's answer. */

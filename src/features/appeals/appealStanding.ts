@@ -3,6 +3,7 @@ import { t } from '../../shared/i18n/translate';
 import { joinDetails } from '../../shared/text';
 import type { Tone } from '../../shared/theme/colors';
 import { getDueStatus } from '../deadlines/dueStatus';
+import { getLetterLevel } from '../letters/letterLevel';
 import type { Prescription } from '../prescriptions/prescription';
 import { type Appeal, getCurrentSubmission, getLevelStartDate, isAwaitingDecision } from './appeal';
 import { getLevelLabel } from './appealLabels';
@@ -21,7 +22,10 @@ export type AppealStanding = {
 const calculateElapsedFraction = (start: CalendarDate, end: CalendarDate, today: CalendarDate) =>
   countDaysBetween(start, today) / Math.max(countDaysBetween(start, end), 1);
 
-const describeLevel = ({ level }: Appeal) => level !== 'first_appeal' && getLevelLabel(level);
+const describeLevel = (appeal: Appeal) => {
+  const level = getLetterLevel(appeal);
+  return level !== 'first_appeal' && getLevelLabel(level);
+};
 
 const describeDenial = (date: CalendarDate) => t('appeals.deniedOn', { date: formatDate(date) });
 
@@ -120,7 +124,7 @@ export const describeStanding = (
     const decision = getContestedDecision(appeal);
     return {
       headline: t('appeals.standing.denied'),
-      caption: joinDetails(getLevelLabel(decision.level), describeDenial(decision.date)),
+      caption: joinDetails(getLevelLabel(getLetterLevel(appeal)), describeDenial(decision.date)),
     };
   }
   return { headline: t('appeals.standing.withdrawn'), caption: describeDenial(appeal.denialDate) };

@@ -32,7 +32,14 @@ describe('deleteAppeal', () => {
         followUps: [buildFollowUp({ appealId: APPEAL_ID, dueDate: '2027-02-01' })],
         letterVersions: [buildLetterVersion({ appealId: APPEAL_ID, pdfPath })],
         letterDrafts: [
-          { id: 'draft-1', appealId: APPEAL_ID, body: 'Text', inputHash: '', isEdited: true },
+          {
+            id: 'draft-1',
+            appealId: APPEAL_ID,
+            level: 'first_appeal',
+            body: 'Text',
+            inputHash: '',
+            isEdited: true,
+          },
         ],
         wizardDrafts: [
           { id: 'wizard-1', appealId: APPEAL_ID, questionId: 'review', fieldValues: {} },

@@ -4,14 +4,19 @@ import type { AppThunk } from '../store/store';
 import type { Appeal } from './appeal';
 import { buildDenialWindowUpdate } from './appealChanges';
 import { selectAppealLetters, selectRequiredAppeal } from './appealSelectors';
+import { buildBenefitsDateUpdate, selectBenefitsFollowUp } from './continuedBenefits';
 
 type DenialFacts = Pick<Appeal, 'denialDate' | 'appealWindowDays' | 'referenceNo'>;
 
 export const updateDenial = (appealId: string, { referenceNo, ...window }: DenialFacts): AppThunk =>
-  commitChanges(state => [
-    ...buildDenialWindowUpdate(selectRequiredAppeal(state, appealId), window),
-    { type: 'update', table: 'appeals', ids: [appealId], fields: { referenceNo } },
-  ]);
+  commitChanges(state => {
+    const appeal = selectRequiredAppeal(state, appealId);
+    return [
+      ...buildDenialWindowUpdate(appeal, window),
+      ...buildBenefitsDateUpdate(appeal, selectBenefitsFollowUp(state, appeal), window.denialDate),
+      { type: 'update', table: 'appeals', ids: [appealId], fields: { referenceNo } },
+    ];
+  });
 
 const CHILD_TABLES = [
   'statusChanges',

@@ -1,4 +1,9 @@
-import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../../shared/calendarDate';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  type CalendarDate,
+  countDaysBetween,
+} from '../../shared/calendarDate';
 import type { PlanType } from '../plans/plan';
 import type { Appeal, AppealLevel } from './appeal';
 
@@ -77,4 +82,17 @@ export const calculateNextLevelDeadline = (
   return 'days' in period
     ? addCalendarDays(decisionDate, period.days)
     : addCalendarMonths(decisionDate, period.months);
+};
+
+/** Returns null when only the notice can tell the window. */
+export const getSuggestedWindowDays = (
+  planType: PlanType,
+  level: AppealLevel,
+  denialDate: CalendarDate,
+): number | null => {
+  if (level === 'first_appeal') {
+    return getDefaultWindowDays(planType);
+  }
+  const deadline = calculateNextLevelDeadline(planType, level, denialDate);
+  return deadline === null ? null : countDaysBetween(denialDate, deadline);
 };

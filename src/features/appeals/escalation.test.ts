@@ -16,3 +16,18 @@ it('offers second_appeal only after first_appeal', () => {
   const appeal = { ...deniedAppeal, level: 'second_appeal' as const };
   expect(getEscalationLevels(appeal)).toEqual(['external_review', 'hearing']);
 });
+
+it.each([
+  ['external_review', ['hearing']],
+  ['hearing', ['external_review']],
+] as const)('does not offer a denied %s again', (level, expected) => {
+  expect(getEscalationLevels({ ...deniedAppeal, level })).toEqual(expected);
+});
+
+it('treats a fee-for-service first_appeal as a denied hearing', () => {
+  const planSnapshot = {
+    ...deniedAppeal.planSnapshot,
+    planType: 'medicaid_fee_for_service' as const,
+  };
+  expect(getEscalationLevels({ ...deniedAppeal, planSnapshot })).toEqual(['external_review']);
+});

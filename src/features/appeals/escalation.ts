@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../shared/calendarDate';
-import type { Appeal, AppealLevel } from './appeal';
+import { getLetterLevel, isOutsideReview } from '../letters/letterLevel';
+import { type Appeal, APPEAL_LEVELS, type AppealLevel } from './appeal';
 import { calculateNextLevelDeadline } from './deadline';
 import type { MoveFields } from './statusChange';
 
@@ -9,10 +10,14 @@ export const getContestedDecision = (appeal: Appeal): { level: AppealLevel; date
     ? { level: appeal.escalation.priorLevel, date: appeal.escalation.priorDecisionDate }
     : { level: appeal.level, date: appeal.decisionDate ?? appeal.denialDate };
 
-export const getEscalationLevels = (appeal: Appeal): AppealLevel[] =>
-  getContestedDecision(appeal).level === 'first_appeal'
-    ? ['second_appeal', 'external_review', 'hearing']
-    : ['external_review', 'hearing'];
+/** Never includes the contested level, whose letter has already been denied. */
+export const getEscalationLevels = (appeal: Appeal): AppealLevel[] => {
+  const contestedLevel = getLetterLevel({ ...appeal, level: getContestedDecision(appeal).level });
+  const outsideLevels = APPEAL_LEVELS.filter(
+    level => isOutsideReview(level) && level !== contestedLevel,
+  );
+  return contestedLevel === 'first_appeal' ? ['second_appeal', ...outsideLevels] : outsideLevels;
+};
 
 /**
  * The known figures count from the plan's own decision, so a decision by an outside reviewer or

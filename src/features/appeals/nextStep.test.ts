@@ -3,16 +3,21 @@ import { getNextStep } from './nextStep';
 
 const NO_PROGRESS = {
   hasMissingAnswers: false,
+  hasUnseenQuestions: false,
   hasLetter: false,
+  hasOutdatedLetter: false,
   hasPrescription: false,
   hasApprovalDate: false,
 };
 
 it.each([
   ['draft', { hasMissingAnswers: true }, 'finishAnswers'],
+  ['draft', { hasUnseenQuestions: true }, 'finishAnswers'],
   ['draft', {}, 'buildLetter'],
   ['draft', { hasLetter: true }, 'confirmLetter'],
   ['ready', { hasLetter: true }, 'sendLetter'],
+  ['ready', {}, 'buildLetter'],
+  ['ready', { hasLetter: true, hasOutdatedLetter: true }, 'updateLetter'],
   ['submitted', {}, 'awaitDecision'],
   ['under_review', {}, 'awaitDecision'],
   ['denied', {}, 'escalate'],

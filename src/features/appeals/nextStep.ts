@@ -3,6 +3,7 @@ import { type Appeal, isAwaitingDecision } from './appeal';
 export type NextStep =
   | 'finishAnswers'
   | 'buildLetter'
+  | 'updateLetter'
   | 'confirmLetter'
   | 'sendLetter'
   | 'awaitDecision'
@@ -15,21 +16,28 @@ export type NextStep =
 
 export type AppealProgress = {
   hasMissingAnswers: boolean;
+  hasUnseenQuestions: boolean;
   /** True if a letter version addresses the appeal's current level. */
   hasLetter: boolean;
+  /** True if that version awaits filing and is older than the answers. */
+  hasOutdatedLetter: boolean;
   hasPrescription: boolean;
   hasApprovalDate: boolean;
 };
 
 export const getNextStep = (appeal: Appeal, progress: AppealProgress): NextStep => {
+  if (progress.hasOutdatedLetter) {
+    return 'updateLetter';
+  }
   switch (appeal.status) {
     case 'draft':
-      if (progress.hasLetter) {
-        return 'confirmLetter';
-      }
-      return progress.hasMissingAnswers ? 'finishAnswers' : 'buildLetter';
     case 'ready':
-      return 'sendLetter';
+      if (progress.hasLetter) {
+        return appeal.status === 'draft' ? 'confirmLetter' : 'sendLetter';
+      }
+      return progress.hasMissingAnswers || progress.hasUnseenQuestions
+        ? 'finishAnswers'
+        : 'buildLetter';
     case 'submitted':
     case 'under_review':
       return 'awaitDecision';

@@ -17,11 +17,14 @@ const moveFieldsSchema = v.partial(
 );
 export type MoveFields = v.InferOutput<typeof moveFieldsSchema>;
 
+const authorizationSchema = v.pick(prescriptionSchema, ['approvedThrough', 'authorizationNumber']);
+export type Authorization = v.InferOutput<typeof authorizationSchema>;
+
 /** What a move overwrote or created. Undo reverts exactly this, so later edits survive it. */
 const undoStateSchema = v.object({
   appeal: moveFieldsSchema,
   prescription: v.optional(
-    v.pick(prescriptionSchema, ['id', 'approvedThrough', 'authorizationNumber']),
+    v.object({ id: idColumn, overwritten: authorizationSchema, written: authorizationSchema }),
   ),
   createdFollowUpId: v.optional(idColumn),
   completedFollowUpId: v.optional(idColumn),

@@ -1,6 +1,6 @@
 import { APPEAL_ID, createAppealStore } from '../../../test/support/createAppealStore';
 import { readRecords } from '../database/readDatabase';
-import { deletePrescription } from '../prescriptions/prescriptionThunks';
+import { deletePrescription, savePrescription } from '../prescriptions/prescriptionThunks';
 import {
   approveAppeal,
   denyAppeal,
@@ -124,6 +124,16 @@ describe('undoLastMove', () => {
     expect(getRecords().statusChanges.slice(-1)).toMatchObject([
       { from: 'withdrawn', to: 'ready', isUndo: true },
     ]);
+  });
+
+  it('keeps an approvedThrough that was edited after the approval', async () => {
+    const { store, getRecords } = await createAppealStore({ status: 'submitted' });
+    await store.dispatch(approveAppeal(APPEAL_ID, authorization, null));
+    await store.dispatch(
+      savePrescription({ ...getRecords().prescriptions[0], approvedThrough: '2028-01-01' }),
+    );
+    await store.dispatch(undoLastMove(APPEAL_ID));
+    expect(getRecords().prescriptions).toMatchObject([{ approvedThrough: '2028-01-01' }]);
   });
 
   it('reverts an approval after its prescription was deleted', async () => {

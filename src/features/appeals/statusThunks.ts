@@ -1,16 +1,17 @@
 import type { CalendarDate } from '../../shared/calendarDate';
 import type { Change } from '../database/change';
-import type { Prescription } from '../prescriptions/prescription';
+import { selectCurrentLetterVersion } from '../letters/letterSelectors';
 import { commitChanges } from '../store/commitChanges';
+import { selectPrescriptionsById } from '../store/selectors';
 import type { AppThunk } from '../store/store';
 import {
   selectAnswerFollowUp,
-  selectAppealLetters,
   selectAppealPrescription,
   selectEffectiveMoves,
   selectRequiredAppeal,
 } from './appealSelectors';
 import { type NextLevel, toEscalationFields } from './escalation';
+import type { Authorization } from './statusChange';
 import { buildMoveUndo, buildStatusMove } from './transitions';
 
 /** Makes one of the moves that need no input. */
@@ -19,7 +20,7 @@ export const moveAppeal = (
   to: 'ready' | 'under_review' | 'withdrawn',
 ): AppThunk =>
   commitChanges((state, now) => {
-    if (to === 'ready' && selectAppealLetters(state, appealId).length === 0) {
+    if (to === 'ready' && !selectCurrentLetterVersion(state, appealId)) {
       throw new Error(`appealId ${appealId} needs a letter version to become ready`);
     }
     return buildStatusMove(selectRequiredAppeal(state, appealId), to, now);
@@ -47,8 +48,6 @@ export const denyAppeal = (appealId: string, { decisionDate, note }: Denial): Ap
     return changes;
   });
 
-type Authorization = Pick<Prescription, 'approvedThrough' | 'authorizationNumber'>;
-
 /** Replaces the prescription's authorization, unless the prescription has been deleted. */
 export const approveAppeal = (
   appealId: string,
@@ -62,7 +61,8 @@ export const approveAppeal = (
       return buildStatusMove(appeal, 'approved', now, { note });
     }
     const { id, approvedThrough, authorizationNumber } = prescription;
-    const relatedUndoState = { prescription: { id, approvedThrough, authorizationNumber } };
+    const overwritten = { approvedThrough, authorizationNumber };
+    const relatedUndoState = { prescription: { id, overwritten, written: authorization } };
     return [
       ...buildStatusMove(appeal, 'approved', now, { note, relatedUndoState }),
       { type: 'update', table: 'prescriptions', ids: [id], fields: authorization },
@@ -86,5 +86,5 @@ export const undoLastMove = (appealId: string): AppThunk =>
     if (!lastMove) {
       throw new Error(`appealId ${appealId} has no move to undo`);
     }
-    return buildMoveUndo(lastMove, now);
+    return buildMoveUndo(lastMove, selectPrescriptionsById(state), now);
   });

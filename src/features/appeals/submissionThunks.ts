@@ -2,10 +2,11 @@ import { addCalendarDays, type CalendarDate, countDaysBetween } from '../../shar
 import { t } from '../../shared/i18n/translate';
 import type { Change } from '../database/change';
 import { createFollowUp } from '../deadlines/followUp';
+import { selectCurrentLetterVersion } from '../letters/letterSelectors';
 import { commitChanges } from '../store/commitChanges';
 import type { AppThunk } from '../store/store';
 import { type Appeal, getCurrentSubmission, type SubmitMethod } from './appeal';
-import { selectAnswerFollowUp, selectAppealLetters, selectRequiredAppeal } from './appealSelectors';
+import { selectAnswerFollowUp, selectRequiredAppeal } from './appealSelectors';
 import { calculateAnswerDue } from './decisionTime';
 import type { MoveFields } from './statusChange';
 import { buildStatusMove } from './transitions';
@@ -52,7 +53,7 @@ export const submitAppeal = (
   commitChanges((state, now) => {
     const appeal = selectRequiredAppeal(state, appealId);
     // Undo can return an appeal to draft while its letter remains.
-    if (appeal.status === 'draft' && selectAppealLetters(state, appealId).length > 0) {
+    if (appeal.status === 'draft' && selectCurrentLetterVersion(state, appealId)) {
       return [
         ...buildStatusMove(appeal, 'ready', now),
         ...buildSubmission({ ...appeal, status: 'ready' }, submission, shouldAddFollowUp, now),

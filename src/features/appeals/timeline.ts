@@ -2,6 +2,7 @@ import { type CalendarDate, formatDate, toCalendarDate } from '../../shared/cale
 import { compareStrings } from '../../shared/collections';
 import { t } from '../../shared/i18n/translate';
 import { joinDetails } from '../../shared/text';
+import { getLetterLevel } from '../letters/letterLevel';
 import { type Appeal, getCurrentSubmission } from './appeal';
 import { getLevelLabel, getStatusLabel } from './appealLabels';
 import type { CallLog } from './callLog';
@@ -28,7 +29,8 @@ export const getMoveTitle = (move: StatusChange): string =>
 
 /** `appeal` is the state directly after `move`. */
 const describeMove = (move: StatusChange, appeal: Appeal): Partial<TimelineEntry> => {
-  const levelLabel = appeal.level !== 'first_appeal' && getLevelLabel(appeal.level);
+  const level = getLetterLevel(appeal);
+  const levelLabel = level !== 'first_appeal' && getLevelLabel(level);
   const recordedDate = toLocalDate(move.at);
   if (isSubmissionMove(move)) {
     const { submittedAt, submitMethod, confirmationNumber } = getCurrentSubmission(appeal);

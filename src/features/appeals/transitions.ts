@@ -1,5 +1,6 @@
 import { createId } from '../../shared/createId';
 import type { Change } from '../database/change';
+import type { Prescription } from '../prescriptions/prescription';
 import { type Appeal, type AppealStatus, isAwaitingDecision } from './appeal';
 import type { MoveFields, StatusChange, UndoState } from './statusChange';
 
@@ -67,8 +68,26 @@ export const buildStatusMove = (
   { type: 'insert', table: 'statusChanges', row: createMoveRecord(appeal, to, now, details) },
 ];
 
+/** Reverts each authorization field that still has the value that the move wrote. */
+const buildAuthorizationUndo = (
+  { id, overwritten, written }: NonNullable<UndoState['prescription']>,
+  prescriptionsById: ReadonlyMap<string, Prescription>,
+): Change[] =>
+  (['approvedThrough', 'authorizationNumber'] as const)
+    .filter(column => prescriptionsById.get(id)?.[column] === written[column])
+    .map(column => ({
+      type: 'update',
+      table: 'prescriptions',
+      ids: [id],
+      fields: { [column]: overwritten[column] },
+    }));
+
 /** Reverts `move`. An update or deletion of a row that no longer exists has no effect. */
-export const buildMoveUndo = (move: StatusChange, now: Date): Change[] => {
+export const buildMoveUndo = (
+  move: StatusChange,
+  prescriptionsById: ReadonlyMap<string, Prescription>,
+  now: Date,
+): Change[] => {
   const { appealId, from, to, undoState } = move;
   const changes: Change[] = [
     {
@@ -93,8 +112,7 @@ export const buildMoveUndo = (move: StatusChange, now: Date): Change[] => {
     },
   ];
   if (undoState?.prescription) {
-    const { id, ...fields } = undoState.prescription;
-    changes.push({ type: 'update', table: 'prescriptions', ids: [id], fields });
+    changes.push(...buildAuthorizationUndo(undoState.prescription, prescriptionsById));
   }
   if (undoState?.createdFollowUpId) {
     changes.push({ type: 'delete', table: 'followUps', ids: [undoState.createdFollowUpId] });

@@ -13,7 +13,7 @@ export const buildMigrationStatements = (fromVersion: number): SqlStatement[] =>
 export const migrateDatabase = async (database: Database): Promise<void> => {
   const [row] = await database.query('PRAGMA user_version');
   const version = Number(row?.user_version);
-  if (!(version <= migrations.length)) {
+  if (!Number.isInteger(version) || version > migrations.length) {
     throw new RangeError(`user_version must be at most ${migrations.length}, received ${version}`);
   }
   if (version < migrations.length) {

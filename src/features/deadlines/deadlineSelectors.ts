@@ -36,5 +36,5 @@ export const selectUpcomingSections = createSelector(
 export const selectCompletedSections = createSelector([selectCompletedItems], buildMonthSections);
 
 /** True if the level that awaits filing has its letter. */
-export const selectIsReadyToSubmit = (state: RootState, { id, status }: Appeal): boolean =>
-  status === 'escalated' ? selectCurrentLetterVersion(state, id) !== undefined : status === 'ready';
+export const selectIsReadyToSubmit = (state: RootState, { id }: Appeal): boolean =>
+  selectCurrentLetterVersion(state, id) !== undefined;

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Appeal } from '../appeals/appeal';
 import { selectAppealsById } from '../store/selectors';
 import type { RootState } from '../store/store';
-import { NO_POSITION } from '../wizard/wizardDraft';
+import { isResumable } from '../wizard/wizardDraft';
 
 /** Payments belong to prescriptions, and a plan alone puts nothing on Home. */
 export const selectIsHomeEmpty = ({ records }: RootState): boolean =>
@@ -16,8 +16,7 @@ export const selectUnfinishedWizard = createSelector(
   [(state: RootState) => state.records.wizardDrafts, selectAppealsById],
   (drafts, appealsById): UnfinishedWizard | null =>
     drafts
-      .filter(({ questionId }) => questionId !== NO_POSITION)
+      .filter(draft => isResumable(draft, appealsById))
       .map(({ appealId }) => ({ appeal: appealsById.get(appealId ?? '') ?? null }))
-      .filter(({ appeal }) => appeal === null || appeal.status === 'draft')
       .at(-1) ?? null,
 );

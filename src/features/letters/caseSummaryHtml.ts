@@ -8,6 +8,7 @@ import type { TimelineEntry } from '../appeals/timeline';
 import { formatPrescriptionLabel } from '../prescriptions/prescriptionLabel';
 import { describeLetterVersion } from './describeLetterVersion';
 import { LETTER_STYLES, renderLetterMarkup } from './letterHtml';
+import { getLetterLevel } from './letterLevel';
 import type { LetterVersion } from './letterVersion';
 
 const SUMMARY_STYLES = `
@@ -58,7 +59,10 @@ const getFactRows = ({ answers, planSnapshot, escalation, ...appeal }: Appeal): 
   [t('letters.summary.reasonText'), appeal.denialReasonText],
   [
     t('letters.summary.status'),
-    joinDetails(getStatusLabel(appeal.status), getLevelLabel(appeal.level)),
+    joinDetails(
+      getStatusLabel(appeal.status),
+      getLevelLabel(getLetterLevel({ level: appeal.level, planSnapshot })),
+    ),
   ],
   [t('letters.summary.deadline'), formatDate(escalation?.deadline ?? appeal.deadline)],
 ];

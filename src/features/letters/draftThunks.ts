@@ -4,8 +4,13 @@ import type { Change } from '../database/change';
 import { commitChanges } from '../store/commitChanges';
 import { selectToday } from '../store/selectors';
 import type { AppThunk, RootState } from '../store/store';
-import type { EnclosureId } from './enclosures';
-import { selectCurrentLetterVersion, selectLetterDraft } from './letterSelectors';
+import { selectHasUnseenQuestions } from '../wizard/draftSelectors';
+import { type EnclosureId, toggleEnclosureId } from './enclosures';
+import {
+  selectCurrentLetterVersion,
+  selectLetterDraft,
+  selectStoredLetterDraft,
+} from './letterSelectors';
 import {
   applyEnclosureChange,
   createLetterText,
@@ -16,15 +21,17 @@ import { findMissingAnswers } from './missingAnswers';
 import { readLetterBody } from './readLetterBody';
 
 const buildDraftWrite = (state: RootState, appealId: string, letter: LetterText): Change => {
-  const draft = selectLetterDraft(state, appealId);
+  const draft = selectStoredLetterDraft(state, appealId);
+  const fields = { ...letter, level: selectRequiredAppeal(state, appealId).level };
   return draft
-    ? { type: 'update', table: 'letterDrafts', ids: [draft.id], fields: letter }
-    : { type: 'insert', table: 'letterDrafts', row: { id: createId(), appealId, ...letter } };
+    ? { type: 'update', table: 'letterDrafts', ids: [draft.id], fields }
+    : { type: 'insert', table: 'letterDrafts', row: { id: createId(), appealId, ...fields } };
 };
 
 /**
  * Resolves to the edited draft, or else the current version, or else newly generated text. An
- * unedited draft is generated again, to get today's date. Null means that answers are missing.
+ * unedited draft is generated again, to get today's date. Null means that answers are missing,
+ * or that the wizard has not shown the prefilled ones yet.
  */
 export const loadCurrentLetter =
   (appealId: string): AppThunk<Promise<LetterText | null>> =>
@@ -35,7 +42,8 @@ export const loadCurrentLetter =
       const appeal = selectRequiredAppeal(state, appealId);
       const draft = selectLetterDraft(state, appealId);
       const version = selectCurrentLetterVersion(state, appealId);
-      const canGenerate = findMissingAnswers(appeal).length === 0;
+      const canGenerate =
+        findMissingAnswers(appeal).length === 0 && !selectHasUnseenQuestions(state, appealId);
       if (draft && (draft.isEdited || !canGenerate)) {
         const body = await readLetterBody(database, 'letterDrafts', draft.id);
         return { body, inputHash: draft.inputHash, isEdited: draft.isEdited };
@@ -74,11 +82,7 @@ export const toggleEnclosure =
     await dispatch(
       commitChanges(state => {
         const appeal = selectRequiredAppeal(state, appealId);
-        const checkedIds = appeal.answers.enclosureIds;
-        const enclosureIds = checkedIds.includes(enclosureId)
-          ? checkedIds.filter(id => id !== enclosureId)
-          : [...checkedIds, enclosureId];
-        const answers = { ...appeal.answers, enclosureIds };
+        const answers = toggleEnclosureId(appeal.answers, enclosureId);
         updatedLetter = applyEnclosureChange(letter, appeal, { ...appeal, answers });
         return [
           { type: 'update', table: 'appeals', ids: [appealId], fields: { answers } },

@@ -1,4 +1,5 @@
 import { t } from '../../shared/i18n/translate';
+import type { Answers } from '../appeals/answers';
 import type { Appeal, DenialReason } from '../appeals/appeal';
 import { hasEarlierAppeal } from './letterLevel';
 
@@ -63,3 +64,11 @@ export const getEnclosures = (appeal: Appeal): Enclosure[] =>
       requirement: isRequired ? t('letters.checklist.tricareRequirement') : null,
     };
   });
+
+export const toggleEnclosureId = (answers: Answers, id: EnclosureId): Answers => {
+  const otherIds = answers.enclosureIds.filter(checkedId => checkedId !== id);
+  return {
+    ...answers,
+    enclosureIds: answers.enclosureIds.includes(id) ? otherIds : [...otherIds, id],
+  };
+};

@@ -31,8 +31,10 @@ export const createLetterText = (appeal: Appeal, today: CalendarDate): LetterTex
   isEdited: false,
 });
 
-export const isLetterOutdated = ({ inputHash }: LetterText, appeal: Appeal): boolean =>
-  inputHash !== calculateInputHash(appeal);
+export const isLetterOutdated = (
+  { inputHash }: Pick<LetterText, 'inputHash'>,
+  appeal: Appeal,
+): boolean => inputHash !== calculateInputHash(appeal);
 
 /** Applies a checklist change to `letter`. A letter that was already outdated stays outdated. */
 export const applyEnclosureChange = (

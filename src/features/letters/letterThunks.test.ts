@@ -62,6 +62,17 @@ describe('loadCurrentLetter', () => {
     expect(await store.dispatch(loadCurrentLetter(appealId))).toEqual(generatedLetter);
   });
 
+  it('ignores an edited draft of an earlier level', async () => {
+    const { store } = await createStore({
+      appeals: [{ ...appeal, level: 'second_appeal' }],
+      letterDrafts: [{ id: 'draft-1', appealId, level: 'first_appeal', ...editedLetter }],
+    });
+
+    expect((await store.dispatch(loadCurrentLetter(appealId)))?.body).toContain(
+      'This is my second appeal.',
+    );
+  });
+
   it('generates a new letter when the only version is for an earlier level', async () => {
     const { store } = await createStore({
       appeals: [{ ...appeal, level: 'second_appeal' }],
@@ -127,6 +138,16 @@ describe('saveLetterVersion', () => {
     await store.dispatch(saveLetterVersion(appealId, { ...editedLetter, body: 'Stored text' }));
 
     expect(store.getState().records.letterVersions).toMatchObject([{ id: storedVersion.id }]);
+  });
+
+  it('updates inputHash on a reused version', async () => {
+    const { store } = await createStore({ letterVersions: [storedVersion] });
+
+    await store.dispatch(
+      saveLetterVersion(appealId, { body: 'Stored text', inputHash: 'new', isEdited: false }),
+    );
+
+    expect(store.getState().records.letterVersions).toMatchObject([{ inputHash: 'new' }]);
   });
 
   it('adds a version when the body changed', async () => {

@@ -21,6 +21,7 @@ export type LetterVersion = v.InferOutput<typeof letterVersionSchema>;
 export const letterDraftSchema = v.object({
   id: idColumn,
   appealId: idColumn,
+  level: v.picklist(APPEAL_LEVELS),
   body: v.string(),
   inputHash: lineColumn,
   isEdited: v.boolean(),

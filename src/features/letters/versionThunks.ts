@@ -4,7 +4,7 @@ import { buildStatusMove } from '../appeals/transitions';
 import type { Change } from '../database/change';
 import { commitChanges } from '../store/commitChanges';
 import type { AppThunk, RootState } from '../store/store';
-import { selectCurrentLetterVersion, selectLetterDraft } from './letterSelectors';
+import { selectCurrentLetterVersion, selectStoredLetterDraft } from './letterSelectors';
 import type { LetterText } from './letterText';
 import { readLetterBody } from './readLetterBody';
 
@@ -45,9 +45,9 @@ export const saveLetterVersion =
     await dispatch(
       commitChanges((state, now) => {
         const appeal = selectRequiredAppeal(state, appealId);
-        const draft = selectLetterDraft(state, appealId);
+        const draft = selectStoredLetterDraft(state, appealId);
         const changes: Change[] = isReused
-          ? []
+          ? [{ type: 'update', table: 'letterVersions', ids: [id], fields: { inputHash } }]
           : [buildVersionInsert(state, now, { id, appealId, body, inputHash })];
         if (draft) {
           changes.push({ type: 'delete', table: 'letterDrafts', ids: [draft.id] });

@@ -47,3 +47,11 @@ export const planSchema = v.object({
 export type Plan = v.InferOutput<typeof planSchema>;
 
 export const createPlanSnapshot = (plan: Plan): PlanSnapshot => v.parse(planSnapshotSchema, plan);
+
+export const isMedicaid = (planType: PlanType | null): boolean =>
+  planType === 'medicaid_managed_care' || planType === 'medicaid_fee_for_service';
+
+/** True if both name the same insurer and member. A blank memberId in `snapshot` matches any. */
+export const isSnapshotOfPlan = (snapshot: PlanSnapshot, plan: Plan): boolean =>
+  snapshot.insurer === plan.insurer &&
+  (snapshot.memberId === '' || snapshot.memberId === plan.memberId);

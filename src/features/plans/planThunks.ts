@@ -1,39 +1,47 @@
-import { isAppealOpen } from '../appeals/appeal';
 import type { Change } from '../database/change';
 import { commitChanges } from '../store/commitChanges';
-import { selectAppeals, selectPlansById } from '../store/selectors';
-import type { AppThunk } from '../store/store';
+import { selectPlansById } from '../store/selectors';
+import type { AppThunk, RootState } from '../store/store';
 import { createPlan } from './createPlan';
+import { selectAppealsToRefresh } from './linkedAppeals';
 import { createPlanSnapshot, type Plan } from './plan';
 import type { PlanFields } from './planForm';
 import { buildWindowUpdates } from './planTypeChange';
 
 const LINKED_TABLES = ['prescriptions', 'payments', 'appeals'] as const;
 
-/**
- * Inserts or updates `plan`, and refreshes the snapshot that its open appeals read.
- * `shouldUpdateWindows` gives its unsent appeals the default window of a changed `planType`.
- */
-export const savePlan = (plan: Plan, { shouldUpdateWindows = false } = {}): AppThunk =>
-  commitChanges((state): Change[] => {
-    const { id, ...fields } = plan;
-    if (!selectPlansById(state).has(id)) {
-      return [{ type: 'insert', table: 'plans', row: plan }];
-    }
-    const openAppeals = selectAppeals(state).filter(
-      appeal => appeal.planId === id && isAppealOpen(appeal),
-    );
-    return [
-      { type: 'update', table: 'plans', ids: [id], fields },
-      {
-        type: 'update',
-        table: 'appeals',
-        ids: openAppeals.map(appeal => appeal.id),
-        fields: { planSnapshot: createPlanSnapshot(plan) },
-      },
-      ...(shouldUpdateWindows ? buildWindowUpdates(state, plan) : []),
-    ];
-  });
+type SavePlanOptions = {
+  /** Also copies a changed insurer or memberId to the plan's open appeals. */
+  shouldUpdateAppeals?: boolean;
+  /** Gives the refreshed, unsent appeals the suggested window of a changed `planType`. */
+  shouldUpdateWindows?: boolean;
+};
+
+/** Inserts or updates `plan`, and refreshes the snapshot of the open appeals that match it. */
+export const buildPlanSave = (
+  state: RootState,
+  plan: Plan,
+  { shouldUpdateAppeals = false, shouldUpdateWindows = false }: SavePlanOptions = {},
+): Change[] => {
+  const { id, ...fields } = plan;
+  if (!selectPlansById(state).has(id)) {
+    return [{ type: 'insert', table: 'plans', row: plan }];
+  }
+  const appeals = selectAppealsToRefresh(state, plan, shouldUpdateAppeals);
+  return [
+    { type: 'update', table: 'plans', ids: [id], fields },
+    {
+      type: 'update',
+      table: 'appeals',
+      ids: appeals.map(appeal => appeal.id),
+      fields: { planSnapshot: createPlanSnapshot(plan) },
+    },
+    ...(shouldUpdateWindows ? buildWindowUpdates(appeals, plan.planType) : []),
+  ];
+};
+
+export const savePlan = (plan: Plan, options?: SavePlanOptions): AppThunk =>
+  commitChanges(state => buildPlanSave(state, plan, options));
 
 /** Resolves to the id of the new plan. */
 export const addPlan =

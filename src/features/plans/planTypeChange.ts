@@ -1,65 +1,76 @@
-import { formatDate } from '../../shared/calendarDate';
+import { type CalendarDate, formatDate } from '../../shared/calendarDate';
 import { compareStrings } from '../../shared/collections';
 import { t } from '../../shared/i18n/translate';
 import type { DialogOptions } from '../../shared/ui/overlay/Dialog';
 import { type Appeal, isAppealUnsent } from '../appeals/appeal';
 import { buildDenialWindowUpdate } from '../appeals/appealChanges';
-import { calculateDeadline, getDefaultWindowDays } from '../appeals/deadline';
+import { calculateDeadline, getSuggestedWindowDays } from '../appeals/deadline';
 import type { Change } from '../database/change';
-import { selectAppeals, selectPlansById, selectToday } from '../store/selectors';
+import { selectToday } from '../store/selectors';
 import type { RootState } from '../store/store';
-import type { Plan } from './plan';
+import { selectAppealsToRefresh } from './linkedAppeals';
+import type { Plan, PlanType } from './plan';
 
-/** If `plan` changes the stored type, returns its unsent appeals that lack the new default window. */
-const selectAffectedAppeals = (state: RootState, { id, planType }: Plan): Appeal[] => {
-  if (selectPlansById(state).get(id)?.planType === planType) {
-    return [];
-  }
-  const windowDays = getDefaultWindowDays(planType);
-  return selectAppeals(state).filter(
+type WindowChange = { appeal: Appeal; windowDays: number; deadline: CalendarDate };
+
+const getWindowDays = ({ level, denialDate }: Appeal, planType: PlanType): number | null =>
+  getSuggestedWindowDays(planType, level, denialDate);
+
+/** Returns the unsent appeals whose type changes to `planType` and that lack its suggested window. */
+const findAffectedAppeals = (appeals: Appeal[], planType: PlanType): Appeal[] =>
+  appeals.filter(
     appeal =>
-      appeal.planId === id && isAppealUnsent(appeal) && appeal.appealWindowDays !== windowDays,
+      isAppealUnsent(appeal) &&
+      appeal.planSnapshot.planType !== planType &&
+      appeal.appealWindowDays !== getWindowDays(appeal, planType),
   );
-};
 
-export const buildWindowUpdates = (state: RootState, plan: Plan): Change[] => {
-  const appealWindowDays = getDefaultWindowDays(plan.planType);
-  if (appealWindowDays === null) {
-    return [];
-  }
-  return selectAffectedAppeals(state, plan).flatMap(appeal =>
-    buildDenialWindowUpdate(appeal, { appealWindowDays }),
+/** Omits the appeals whose level has no suggested window under `planType`. */
+const listWindowChanges = (appeals: Appeal[], planType: PlanType): WindowChange[] =>
+  findAffectedAppeals(appeals, planType).flatMap(appeal => {
+    const windowDays = getWindowDays(appeal, planType);
+    return windowDays === null
+      ? []
+      : { appeal, windowDays, deadline: calculateDeadline(appeal.denialDate, windowDays) };
+  });
+
+export const buildWindowUpdates = (appeals: Appeal[], planType: PlanType): Change[] =>
+  listWindowChanges(appeals, planType).flatMap(({ appeal, windowDays }) =>
+    buildDenialWindowUpdate(appeal, { appealWindowDays: windowDays }),
   );
-};
+
+const buildNoDefaultDialog = (count: number): DialogOptions => ({
+  title: t('plans.windows.noDefaultTitle', { count }),
+  message: t('plans.windows.noDefault', { count }),
+  confirmLabel: t('plans.windows.savePlan'),
+});
 
 /**
  * The question to ask before saving `plan`, or null if no appeal is affected. Confirming applies
- * the default window, if the type has one; the alternative keeps the current windows.
+ * the suggested windows, where they exist; the alternative keeps the current windows.
  */
-export const buildTypeChangeDialog = (state: RootState, plan: Plan): DialogOptions | null => {
-  const appeals = selectAffectedAppeals(state, plan);
-  const [earliestAppeal] = appeals.sort((left, right) =>
-    compareStrings(left.denialDate, right.denialDate),
+export const buildTypeChangeDialog = (
+  state: RootState,
+  plan: Plan,
+  shouldUpdateAppeals = false,
+): DialogOptions | null => {
+  const appeals = selectAppealsToRefresh(state, plan, shouldUpdateAppeals);
+  const windowChanges = listWindowChanges(appeals, plan.planType);
+  const [earliestChange] = windowChanges.sort((left, right) =>
+    compareStrings(left.deadline, right.deadline),
   );
-  if (!earliestAppeal) {
-    return null;
+  if (!earliestChange) {
+    const affectedCount = findAffectedAppeals(appeals, plan.planType).length;
+    return affectedCount > 0 ? buildNoDefaultDialog(affectedCount) : null;
   }
-  const count = appeals.length;
-  const windowDays = getDefaultWindowDays(plan.planType);
-  if (windowDays === null) {
-    return {
-      title: t('plans.windows.noDefaultTitle', { count }),
-      message: t('plans.windows.noDefault', { count }),
-      confirmLabel: t('plans.windows.savePlan'),
-    };
-  }
-  const newDeadline = calculateDeadline(earliestAppeal.denialDate, windowDays);
+  const count = windowChanges.length;
+  const { appeal, windowDays, deadline: newDeadline } = earliestChange;
   return {
     title: t('plans.windows.title', { count }),
     message: t('plans.windows.message', {
       count,
       windowDays,
-      oldDeadline: formatDate(earliestAppeal.deadline),
+      oldDeadline: formatDate(appeal.deadline),
       newDeadline:
         newDeadline < selectToday(state)
           ? t('plans.windows.passedDate', { date: formatDate(newDeadline) })

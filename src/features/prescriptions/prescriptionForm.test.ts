@@ -30,6 +30,14 @@ it('rejects an endDate before startDate', () => {
   });
 });
 
+it('reports the date order together with another error under the resolver’s abortPipeEarly', () => {
+  const values = { ...buildPrescriptionFormValues(undefined, context), endDate: '1/9/2027' };
+  const { issues } = v.safeParse(createPrescriptionFormSchema('en-US'), values, {
+    abortPipeEarly: true,
+  });
+  expect(Object.keys(v.flatten(issues).nested)).toEqual(['drugName', 'endDate']);
+});
+
 it('does not compare endDate with an unreadable startDate', () => {
   expect(Object.keys(getErrors({ startDate: 'soon', endDate: '1/9/2027' }))).toEqual(['startDate']);
 });

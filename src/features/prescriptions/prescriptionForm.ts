@@ -14,8 +14,20 @@ import { FREQUENCIES, type Prescription } from './prescription';
 
 export type PrescriptionFields = Omit<Prescription, 'id' | 'createdAt'>;
 
+/** A check of the whole form would be skipped while another field is invalid. */
+const createEndDateField = (locale: string, formValues: unknown) => {
+  const result = v.safeParse(v.object({ startDate: createDateField(locale) }), formValues);
+  const limits = result.success
+    ? {
+        minDate: result.output.startDate,
+        tooEarlyMessage: t('prescriptions.editor.endBeforeStart'),
+      }
+    : {};
+  return createOptionalField(createDateField(locale, limits));
+};
+
 export const createPrescriptionFormSchema = (locale: string) =>
-  v.pipe(
+  v.lazy(formValues =>
     v.object({
       drugName: createRequiredLineField(t('prescriptions.editor.drugNameRequired')),
       rxcui: v.nullable(v.string()),
@@ -23,20 +35,12 @@ export const createPrescriptionFormSchema = (locale: string) =>
       frequency: v.picklist(FREQUENCIES),
       prescriber: lineField,
       startDate: createDateField(locale),
-      endDate: createOptionalField(createDateField(locale)),
+      endDate: createEndDateField(locale, formValues),
       planId: v.nullable(v.string()),
       shouldLinkPayments: v.boolean(),
       approvedThrough: createOptionalField(createDateField(locale)),
       authorizationNumber: createOptionalField(lineField),
     }),
-    v.forward(
-      v.partialCheck(
-        [['startDate'], ['endDate']],
-        ({ startDate, endDate }) => endDate === null || endDate >= startDate,
-        t('prescriptions.editor.endBeforeStart'),
-      ),
-      ['endDate'],
-    ),
   );
 
 type PrescriptionFormSchema = ReturnType<typeof createPrescriptionFormSchema>;

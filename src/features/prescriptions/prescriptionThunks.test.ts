@@ -31,7 +31,10 @@ describe('savePrescription', () => {
     'leaves a %s appeal with the snapshot %s %s',
     async (status, drugNameSnapshot, strengthSnapshot) => {
       const { appeals } = await readRecordsAfter(
-        savePrescription({ ...prescription, drugName: 'Mounjaro', strength: '7.5 mg' }),
+        savePrescription(
+          { ...prescription, drugName: 'Mounjaro', strength: '7.5 mg' },
+          { shouldUpdateAppeals: true },
+        ),
         { appeals: [buildAppeal({ prescriptionId, status })] },
       );
       expect(appeals).toMatchObject([{ drugNameSnapshot, strengthSnapshot }]);
@@ -53,6 +56,21 @@ describe('savePrescription', () => {
       expect(payments).toMatchObject([{ planId }]);
     },
   );
+
+  it('keeps the snapshot when strength changes without shouldUpdateAppeals', async () => {
+    const { appeals } = await readRecordsAfter(
+      savePrescription({ ...prescription, strength: '7.5 mg' }),
+      { appeals: [buildAppeal({ prescriptionId })] },
+    );
+    expect(appeals).toMatchObject([{ strengthSnapshot: '5 mg' }]);
+  });
+
+  it('fills a blank strengthSnapshot without shouldUpdateAppeals', async () => {
+    const { appeals } = await readRecordsAfter(savePrescription(prescription), {
+      appeals: [buildAppeal({ prescriptionId, strengthSnapshot: '' })],
+    });
+    expect(appeals).toMatchObject([{ strengthSnapshot: '5 mg' }]);
+  });
 
   it('links no payment when shouldLinkPayments is false', async () => {
     const { payments } = await readRecordsAfter(

@@ -1,45 +1,54 @@
-import { isAppealUnsent } from '../appeals/appeal';
 import type { Change } from '../database/change';
 import { commitChanges } from '../store/commitChanges';
 import { selectPayments, selectPrescriptionsById } from '../store/selectors';
-import type { AppThunk } from '../store/store';
+import type { AppThunk, RootState } from '../store/store';
 import { createPrescription } from './createPrescription';
+import { selectAppealsToRefresh } from './linkedAppeals';
 import type { Prescription } from './prescription';
 import type { PrescriptionFields } from './prescriptionForm';
 import { selectLinkablePayments, selectPrescriptionAppeals } from './prescriptionSelectors';
 
-/**
- * Inserts or updates `prescription`, and refreshes the drug snapshot of its unsent appeals.
- * `shouldLinkPayments` applies its first plan to the payments of `selectLinkablePayments`.
- */
+type SavePrescriptionOptions = {
+  /** Applies the prescription's first plan to the payments of `selectLinkablePayments`. */
+  shouldLinkPayments?: boolean;
+  /** Also copies a changed drugName or strength to the prescription's unsent appeals. */
+  shouldUpdateAppeals?: boolean;
+};
+
+/** Inserts or updates `prescription`, and refreshes the snapshot of the unsent appeals that match it. */
+export const buildPrescriptionSave = (
+  state: RootState,
+  prescription: Prescription,
+  { shouldLinkPayments = true, shouldUpdateAppeals = false }: SavePrescriptionOptions = {},
+): Change[] => {
+  const { id, ...fields } = prescription;
+  if (!selectPrescriptionsById(state).has(id)) {
+    return [{ type: 'insert', table: 'prescriptions', row: prescription }];
+  }
+  const { drugName, strength, planId } = fields;
+  const appeals = selectAppealsToRefresh(state, prescription, shouldUpdateAppeals);
+  const linkedPayments = shouldLinkPayments ? selectLinkablePayments(state, id, planId) : [];
+  return [
+    { type: 'update', table: 'prescriptions', ids: [id], fields },
+    {
+      type: 'update',
+      table: 'appeals',
+      ids: appeals.map(appeal => appeal.id),
+      fields: { drugNameSnapshot: drugName, strengthSnapshot: strength },
+    },
+    {
+      type: 'update',
+      table: 'payments',
+      ids: linkedPayments.map(payment => payment.id),
+      fields: { planId },
+    },
+  ];
+};
+
 export const savePrescription = (
   prescription: Prescription,
-  { shouldLinkPayments = true } = {},
-): AppThunk =>
-  commitChanges((state): Change[] => {
-    const { id, ...fields } = prescription;
-    if (!selectPrescriptionsById(state).has(id)) {
-      return [{ type: 'insert', table: 'prescriptions', row: prescription }];
-    }
-    const { drugName, strength, planId } = fields;
-    const unsentAppeals = selectPrescriptionAppeals(state, id).filter(isAppealUnsent);
-    const linkedPayments = shouldLinkPayments ? selectLinkablePayments(state, id, planId) : [];
-    return [
-      { type: 'update', table: 'prescriptions', ids: [id], fields },
-      {
-        type: 'update',
-        table: 'appeals',
-        ids: unsentAppeals.map(appeal => appeal.id),
-        fields: { drugNameSnapshot: drugName, strengthSnapshot: strength },
-      },
-      {
-        type: 'update',
-        table: 'payments',
-        ids: linkedPayments.map(payment => payment.id),
-        fields: { planId },
-      },
-    ];
-  });
+  options?: SavePrescriptionOptions,
+): AppThunk => commitChanges(state => buildPrescriptionSave(state, prescription, options));
 
 export const addPrescription =
   (fields: PrescriptionFields): AppThunk =>

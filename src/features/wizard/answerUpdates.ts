@@ -1,14 +1,25 @@
 import { type Answers, EMPTY_ANSWERS } from '../appeals/answers';
 import type { Appeal } from '../appeals/appeal';
-import { FOLLOW_ON_QUESTION_IDS } from '../letters/followOnQuestions';
+import { FOLLOW_ON_QUESTION_IDS, type FollowOnQuestionId } from '../letters/followOnQuestions';
+import { isOutsideReview } from '../letters/letterLevel';
 import type { Prescription } from '../prescriptions/prescription';
 import type { QuestionId } from './questions';
 import { parseField } from './questionSchemas';
 import type { WizardContext } from './wizardContext';
 
+/** The follow-on answers that depend on neither the date nor a particular notice. */
+const REUSABLE_FOLLOW_ON_IDS: readonly string[] = [
+  'baselineNumbers',
+  'relatedConditions',
+  'otherCondition',
+  'prescribedFor',
+  'startingNumbers',
+  'programName',
+] satisfies FollowOnQuestionId[];
+
 /**
- * Starts from the latest appeal that has answers, without those that belong to one letter. Answers
- * about another drug are omitted too, because the letter would state them about this one.
+ * Prefills the patient's details and history from the latest appeal that has answers. Statements
+ * about one appeal are reset, and follow-on answers are copied only for the same drug.
  */
 export const createInitialAnswers = (appeals: Appeal[], prescription: Prescription): Answers => {
   const answeredAppeals = appeals.filter(({ answers }) => answers.patientName || answers.diagnosis);
@@ -20,8 +31,14 @@ export const createInitialAnswers = (appeals: Appeal[], prescription: Prescripti
     ...answers,
     prescriberName,
     prescriberContact: prescriberName === answers.prescriberName ? answers.prescriberContact : '',
-    prescriberSupport: isSameDrug ? answers.prescriberSupport : null,
-    followOnAnswers: isSameDrug ? answers.followOnAnswers : {},
+    prescriberSupport: null,
+    hasNoPriorTreatments: false,
+    followOnAnswers: Object.fromEntries(
+      Object.entries(answers.followOnAnswers).filter(
+        ([id]) => isSameDrug && REUSABLE_FOLLOW_ON_IDS.includes(id),
+      ),
+    ),
+    outsideOffice: null,
     isUrgent: false,
     enclosureIds: [],
   };
@@ -32,7 +49,18 @@ const getFollowOnUpdate = (appeal: Appeal, index: number, answer: string): Parti
   return id ? { followOnAnswers: { ...appeal.answers.followOnAnswers, [id]: answer } } : {};
 };
 
-/** Returns the part of `appeal.answers` that a question of step 4 or 5 sets. */
+export const parseOutsideOffice = (context: WizardContext): Answers['outsideOffice'] => {
+  const { level } = context.values;
+  return isOutsideReview(level)
+    ? {
+        level,
+        address: parseField('officeAddress', context),
+        fax: parseField('officeFax', context),
+      }
+    : null;
+};
+
+/** Returns the part of `appeal.answers` that `questionId` sets. */
 export const getAnswerUpdate = (
   questionId: QuestionId,
   appeal: Appeal,
@@ -40,6 +68,8 @@ export const getAnswerUpdate = (
 ): Partial<Answers> => {
   const { hasNoPriorTreatments, prescriberSupport, isUrgent, hasRepresentative } = context.values;
   switch (questionId) {
+    case 'outsideOffice':
+      return { outsideOffice: parseOutsideOffice(context) };
     case 'diagnosis':
       return { diagnosis: parseField('diagnosis', context) };
     case 'priorTreatments':
@@ -79,6 +109,6 @@ export const getAnswerUpdate = (
         address: parseField('address', context),
       };
     default:
-      throw new RangeError(`questionId must belong to step 4 or 5, received ${questionId}`);
+      throw new RangeError(`questionId must set a field of answers, received ${questionId}`);
   }
 };

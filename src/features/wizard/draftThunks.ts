@@ -2,10 +2,11 @@ import { createId } from '../../shared/createId';
 import { selectAppeal } from '../appeals/appealSelectors';
 import type { Change } from '../database/change';
 import { commitChanges } from '../store/commitChanges';
+import { selectAppealsById } from '../store/selectors';
 import type { AppThunk, RootState } from '../store/store';
 import { getQuestionFields } from './questions';
 import { createWizardContext, type WizardContext } from './wizardContext';
-import { NO_POSITION, type WizardDraft } from './wizardDraft';
+import { isResumable, NO_POSITION, type WizardDraft } from './wizardDraft';
 import { omitValues, readPendingValues, type WizardValues } from './wizardValues';
 
 // A draft has no row until its first edit, so these functions take the draft as it was opened.
@@ -23,14 +24,19 @@ export const selectWizardContext = (state: RootState, openedDraft: WizardDraft):
 export const selectDraftAppeal = (state: RootState, openedDraft: WizardDraft) =>
   selectAppeal(state, selectCurrentDraft(state, openedDraft).appealId ?? '');
 
-/** Merges `edits`, and drops the pending text that belonged to a replaced plan or reason. */
+/** Merges `edits`, and drops the pending text that belonged to a replaced plan, level or reason. */
 export const applyEdits = (
   { draft, values }: WizardContext,
   edits: Partial<WizardValues>,
 ): WizardDraft => {
-  const { planId = values.planId, denialReason = values.denialReason } = edits;
+  const {
+    planId = values.planId,
+    level = values.level,
+    denialReason = values.denialReason,
+  } = edits;
   const obsoleteFields = [
     ...(planId === values.planId ? [] : getQuestionFields('member')),
+    ...(level === values.level ? [] : getQuestionFields('outsideOffice')),
     ...(denialReason === values.denialReason ? [] : ['firstFollowOn', 'secondFollowOn']),
   ];
   return {
@@ -38,10 +44,6 @@ export const applyEdits = (
     fieldValues: { ...omitValues(readPendingValues(draft), obsoleteFields), ...edits },
   };
 };
-
-const isResumable = (state: RootState, { appealId, questionId }: WizardDraft): boolean =>
-  questionId !== NO_POSITION &&
-  (appealId === null || selectAppeal(state, appealId)?.status === 'draft');
 
 type DraftRequest = { appealId?: string; isDifferentAppeal?: boolean };
 
@@ -54,8 +56,9 @@ export const openDraft =
   (_dispatch, getState) => {
     const state = getState();
     const { wizardDrafts } = state.records;
+    const appealsById = selectAppealsById(state);
     if (appealId === undefined) {
-      const resumableDrafts = wizardDrafts.filter(draft => isResumable(state, draft));
+      const resumableDrafts = wizardDrafts.filter(draft => isResumable(draft, appealsById));
       return (
         resumableDrafts.find(draft => draft.appealId === null) ??
         (isDifferentAppeal ? undefined : resumableDrafts.at(-1)) ?? {
@@ -70,7 +73,7 @@ export const openDraft =
     if (!storedDraft) {
       return { id: createId(), appealId, questionId: NO_POSITION, fieldValues: {} };
     }
-    return isResumable(state, storedDraft)
+    return isResumable(storedDraft, appealsById)
       ? storedDraft
       : { ...storedDraft, questionId: NO_POSITION };
   };

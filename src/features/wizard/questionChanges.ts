@@ -1,13 +1,15 @@
 import { t } from '../../shared/i18n/translate';
-import { type Appeal, isAppealUnsent } from '../appeals/appeal';
+import type { Appeal } from '../appeals/appeal';
 import { buildAppealCreation, buildDenialWindowUpdate } from '../appeals/appealChanges';
+import { buildBenefitsDateUpdate } from '../appeals/continuedBenefits';
 import type { Change } from '../database/change';
 import { createFollowUp } from '../deadlines/followUp';
 import { createPlanSnapshot } from '../plans/plan';
-import { createInitialAnswers, getAnswerUpdate } from './answerUpdates';
+import { createInitialAnswers, getAnswerUpdate, parseOutsideOffice } from './answerUpdates';
 import type { QuestionId } from './questions';
 import { findWindowDays, isFieldShown, parseField } from './questionSchemas';
 import type { WizardContext } from './wizardContext';
+import { isNewPlanSelected, isNewPrescriptionSelected } from './wizardDraft';
 
 export const parseMemberFields = (context: WizardContext) => ({
   memberId: parseField('memberId', context),
@@ -35,7 +37,10 @@ const buildBenefitsChanges = (appealId: string, context: WizardContext): Change[
     return [{ type: 'update', table: 'followUps', ids, fields: { dueDate } }];
   }
   const row = createFollowUp({ appealId, dueDate, title: t('wizard.benefits.followUpTitle') });
-  return [{ type: 'insert', table: 'followUps', row }];
+  return [
+    { type: 'insert', table: 'followUps', row },
+    { type: 'update', table: 'appeals', ids: [appealId], fields: { benefitsFollowUpId: row.id } },
+  ];
 };
 
 /** Creates the draft appeal from the answers of steps 1 to 3. */
@@ -62,7 +67,10 @@ export const buildCreationChanges = (
     denialReason: parseField('denialReason', context),
     denialReasonText: parseField('denialReasonText', context),
     appealWindowDays: parseWindowDays(context),
-    answers: createInitialAnswers(earlierAppeals, prescription),
+    answers: {
+      ...createInitialAnswers(earlierAppeals, prescription),
+      outsideOffice: parseOutsideOffice(context),
+    },
   };
   return [...buildAppealCreation(fields, now), ...buildBenefitsChanges(appealId, context)];
 };
@@ -73,15 +81,16 @@ export const buildQuestionChanges = (
   appeal: Appeal,
   context: WizardContext,
 ): Change[] => {
-  const { prescription, plan, values } = context;
+  const { draft, prescription, plan, values, benefitsFollowUp } = context;
   const buildUpdate = (fields: Partial<Appeal>): Change[] => [
     { type: 'update', table: 'appeals', ids: [appeal.id], fields },
   ];
-  // A sent appeal keeps its snapshots unless the user selects a different record.
-  const isUnsent = isAppealUnsent(appeal);
+  // An appeal keeps its snapshots unless the user selects another record or edits the draft's own.
   switch (questionId) {
     case 'prescription':
-      return prescription && (isUnsent || prescription.id !== appeal.prescriptionId)
+      return prescription &&
+        (isNewPrescriptionSelected(draft, prescription.id) ||
+          prescription.id !== appeal.prescriptionId)
         ? buildUpdate({
             prescriptionId: prescription.id,
             drugNameSnapshot: prescription.drugName,
@@ -89,7 +98,7 @@ export const buildQuestionChanges = (
           })
         : [];
     case 'plan':
-      return plan && (isUnsent || plan.id !== appeal.planId)
+      return plan && (isNewPlanSelected(draft, plan.id) || plan.id !== appeal.planId)
         ? buildUpdate({
             planId: plan.id,
             planSnapshot: createPlanSnapshot(plan),
@@ -100,11 +109,14 @@ export const buildQuestionChanges = (
       return buildUpdate({
         planSnapshot: { ...appeal.planSnapshot, ...parseMemberFields(context) },
       });
-    case 'notice':
+    case 'notice': {
+      const denialDate = parseField('denialDate', context);
       return [
         ...buildUpdate({ referenceNo: parseField('referenceNo', context) }),
-        ...buildDenialWindowUpdate(appeal, { denialDate: parseField('denialDate', context) }),
+        ...buildDenialWindowUpdate(appeal, { denialDate }),
+        ...buildBenefitsDateUpdate(appeal, benefitsFollowUp, denialDate),
       ];
+    }
     case 'level':
       return buildUpdate({ level: values.level });
     case 'reason':

@@ -51,7 +51,7 @@ it('rejects a denial date after the appeal was sent', async () => {
   });
 
   expect(getMessages(getContext(), 'notice', { denialDate: '12/6/2026' })).toEqual([
-    'Enter a date on or before Dec 5, 2026.',
+    'This can’t be after you sent the appeal on Dec 5, 2026.',
   ]);
 });
 

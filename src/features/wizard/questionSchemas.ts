@@ -11,11 +11,13 @@ import {
   paragraphField,
 } from '../../shared/validation/fieldSchemas';
 import { DENIAL_REASONS } from '../appeals/appeal';
+import { createDenialDateField } from '../appeals/appealFormSchemas';
 import { MAX_WINDOW_DAYS, MIN_WINDOW_DAYS } from '../appeals/deadline';
-import { PLAN_TYPES } from '../plans/plan';
-import { isMedicaid } from './filingRules';
+import { isOutsideReview } from '../letters/letterLevel';
+import { isMedicaid, PLAN_TYPES } from '../plans/plan';
 import { getQuestionFields, type QuestionId } from './questions';
 import type { WizardContext } from './wizardContext';
+import { isNewPlanSelected, isNewPrescriptionSelected } from './wizardDraft';
 import { type FieldName, wizardValuesSchema } from './wizardValues';
 
 const EMAIL_PATTERN = /^$|^[^\s@]+@[^\s@]+\.[^\s@]+$/;
@@ -31,11 +33,6 @@ const createRecordIdField = (
     id => id === draftId || id === linkedId || records.some(record => record.id === id),
     message,
   );
-
-const createDenialDateField = ({ appeal, locale, today }: WizardContext) =>
-  appeal?.submittedAt
-    ? createDateField(locale, { maxDate: appeal.submittedAt })
-    : createPastDateField(locale, today);
 
 const createPrintedDeadlineField = ({ denialDate, locale, today }: WizardContext) =>
   createDateField(locale, {
@@ -64,10 +61,12 @@ const fieldSchemaFactories = {
   groupNumber: () => createOptionalField(lineField),
   appealsAddress: () => paragraphField,
   appealsFax: () => lineField,
-  denialDate: createDenialDateField,
+  denialDate: ({ appeal, locale, today }) => createDenialDateField(appeal, locale, today),
   referenceNo: () => createOptionalField(lineField),
   denialReason: () => v.picklist(DENIAL_REASONS, t('wizard.errors.reason')),
   denialReasonText: () => paragraphField,
+  officeAddress: () => paragraphField,
+  officeFax: () => lineField,
   windowDays: () => createDayCountField(MIN_WINDOW_DAYS, MAX_WINDOW_DAYS),
   printedDeadline: createPrintedDeadlineField,
   benefitsDate: ({ locale, denialDate }) =>
@@ -106,10 +105,13 @@ export const isFieldShown = (name: FieldName, { values, draft, planType }: Wizar
   switch (name) {
     case 'drugName':
     case 'strength':
-      return values.prescriptionId === draft.id;
+      return isNewPrescriptionSelected(draft, values.prescriptionId);
     case 'insurer':
     case 'planType':
-      return values.planId === draft.id;
+      return isNewPlanSelected(draft, values.planId);
+    case 'appealsAddress':
+    case 'appealsFax':
+      return !isOutsideReview(values.level);
     case 'windowDays':
       return values.deadlineSource === 'window';
     case 'printedDeadline':

@@ -1,18 +1,15 @@
 import { createId } from '../../shared/createId';
-import { isAppealOpen, isAppealUnsent } from '../appeals/appeal';
+import { isAppealUnsent } from '../appeals/appeal';
 import { selectAppeal } from '../appeals/appealSelectors';
+import { getSuggestedWindowDays } from '../appeals/deadline';
 import type { Change } from '../database/change';
-import type { EnclosureId } from '../letters/enclosures';
-import { createPlan } from '../plans/createPlan';
-import { savePlan } from '../plans/planThunks';
-import { createPrescription } from '../prescriptions/createPrescription';
-import { savePrescription } from '../prescriptions/prescriptionThunks';
+import { type EnclosureId, toggleEnclosureId } from '../letters/enclosures';
 import { commitChanges } from '../store/commitChanges';
+import { changesCommitted, recordsReducer } from '../store/recordsReducer';
 import { selectAppeals } from '../store/selectors';
-import type { AppThunk } from '../store/store';
+import type { AppThunk, RootState } from '../store/store';
 import { deleteDraft, selectWizardContext } from './draftThunks';
-import { getSuggestedWindowDays } from './filingRules';
-import { buildCreationChanges, buildQuestionChanges, parseMemberFields } from './questionChanges';
+import { buildCreationChanges, buildQuestionChanges } from './questionChanges';
 import {
   getAskedQuestionIds,
   getQuestionFields,
@@ -21,44 +18,11 @@ import {
   QUESTION_IDS,
   type QuestionId,
 } from './questions';
-import { isQuestionValid, parseField } from './questionSchemas';
+import { isQuestionValid } from './questionSchemas';
+import { buildSubjectChanges } from './subjectChanges';
 import type { WizardContext } from './wizardContext';
-import { NO_POSITION, type WizardDraft } from './wizardDraft';
+import { isReviewOnlyDraft, type WizardDraft } from './wizardDraft';
 import { omitValues, readPendingValues, type WizardValues } from './wizardValues';
-
-/** Writes an answer of step 1 to the prescription or the plan. Repeating it adds no row. */
-const saveSubjectRecord =
-  (questionId: QuestionId, context: WizardContext): AppThunk =>
-  async (dispatch, _getState, { clock }) => {
-    const { draft, values, prescription, plan, appeal } = context;
-    const { id } = draft;
-    if (questionId === 'prescription' && values.prescriptionId === id) {
-      const drugName = parseField('drugName', context);
-      const fields = {
-        id,
-        drugName,
-        strength: parseField('strength', context),
-        rxcui: values.rxcui,
-      };
-      const newPrescription = createPrescription(fields, clock.now());
-      const { frequency } = newPrescription;
-      await dispatch(
-        savePrescription({ ...(prescription ?? newPrescription), ...fields, frequency }),
-      );
-    }
-    if (questionId === 'plan' && values.planId === id) {
-      const insurer = parseField('insurer', context);
-      const fields = { id, insurer, planType: parseField('planType', context) };
-      await dispatch(savePlan(plan ? { ...plan, ...fields } : createPlan(fields, clock.now())));
-    }
-    if (questionId === 'plan' && prescription?.id === id) {
-      await dispatch(savePrescription({ ...prescription, planId: values.planId }));
-    }
-    // A closed appeal shows its own snapshot, which may be older than the plan.
-    if (questionId === 'member' && plan && (!appeal || isAppealOpen(appeal))) {
-      await dispatch(savePlan({ ...plan, ...parseMemberFields(context) }));
-    }
-  };
 
 /** A window that the app suggested follows the plan type and level. One that the user set stays. */
 const getWindowCorrection = (
@@ -93,41 +57,51 @@ const buildDraftUpdate = ({ id }: WizardDraft, fields: Partial<WizardDraft>): Ch
   fields,
 });
 
+const buildConfirmation = (
+  state: RootState,
+  context: WizardContext,
+  questionId: QuestionId,
+  windowCorrection: Partial<WizardValues>,
+  now: Date,
+): Change[] => {
+  const { draft, appeal } = context;
+  const pendingValues = readPendingValues(draft);
+  if (appeal) {
+    const remainingValues = omitValues(pendingValues, getQuestionFields(questionId));
+    return [
+      ...buildQuestionChanges(questionId, appeal, context),
+      buildDraftUpdate(draft, { fieldValues: { ...remainingValues, ...windowCorrection } }),
+    ];
+  }
+  if (questionId !== 'deadline') {
+    const fieldValues = omitValues(pendingValues, getFieldsStoredWithoutAppeal(questionId));
+    return [buildDraftUpdate(draft, { fieldValues })];
+  }
+  const appealId = createId();
+  const fieldValues = omitValues(pendingValues, FIELDS_STORED_BY_CREATION);
+  return [
+    ...buildCreationChanges(appealId, context, selectAppeals(state), now),
+    buildDraftUpdate(draft, { appealId, fieldValues }),
+  ];
+};
+
 /**
- * Moves the valid, saved values of one question from the draft into the records. The first
- * confirmation of the deadline creates the appeal.
+ * Moves the valid, saved values of one question from the draft into the records, in one batch. The
+ * first confirmation of the deadline creates the appeal.
  */
-export const confirmQuestion =
-  (openedDraft: WizardDraft, questionId: QuestionId): AppThunk =>
-  async (dispatch, getState) => {
-    const initialContext = selectWizardContext(getState(), openedDraft);
-    const windowCorrection = getWindowCorrection(questionId, initialContext);
-    await dispatch(saveSubjectRecord(questionId, initialContext));
-    await dispatch(
-      commitChanges((state, now) => {
-        const context = selectWizardContext(state, openedDraft);
-        const { draft, appeal } = context;
-        const pendingValues = readPendingValues(draft);
-        if (appeal) {
-          const remainingValues = omitValues(pendingValues, getQuestionFields(questionId));
-          return [
-            ...buildQuestionChanges(questionId, appeal, context),
-            buildDraftUpdate(draft, { fieldValues: { ...remainingValues, ...windowCorrection } }),
-          ];
-        }
-        if (questionId !== 'deadline') {
-          const fieldValues = omitValues(pendingValues, getFieldsStoredWithoutAppeal(questionId));
-          return [buildDraftUpdate(draft, { fieldValues })];
-        }
-        const appealId = createId();
-        const fieldValues = omitValues(pendingValues, FIELDS_STORED_BY_CREATION);
-        return [
-          ...buildCreationChanges(appealId, context, selectAppeals(state), now),
-          buildDraftUpdate(draft, { appealId, fieldValues }),
-        ];
-      }),
-    );
-  };
+export const confirmQuestion = (openedDraft: WizardDraft, questionId: QuestionId): AppThunk =>
+  commitChanges((state, now) => {
+    const context = selectWizardContext(state, openedDraft);
+    const subjectChanges = buildSubjectChanges(state, questionId, context, now);
+    // The appeal's snapshots are copied from the rows as `subjectChanges` leaves them.
+    const records = recordsReducer(state.records, changesCommitted(subjectChanges));
+    const nextContext = selectWizardContext({ ...state, records }, openedDraft);
+    const windowCorrection = getWindowCorrection(questionId, context);
+    return [
+      ...subjectChanges,
+      ...buildConfirmation(state, nextContext, questionId, windowCorrection, now),
+    ];
+  });
 
 /**
  * Writes valid answers that were typed but not confirmed into the appeal, if it exists. Resolves
@@ -157,7 +131,7 @@ export const closeDraft =
   (openedDraft: WizardDraft): AppThunk =>
   async dispatch => {
     const invalidQuestionId = await dispatch(confirmPendingQuestions(openedDraft));
-    if (openedDraft.questionId === NO_POSITION && invalidQuestionId === undefined) {
+    if (isReviewOnlyDraft(openedDraft) && invalidQuestionId === undefined) {
       await dispatch(deleteDraft(openedDraft.id));
     }
   };
@@ -168,8 +142,6 @@ export const toggleEnclosureAnswer = (appealId: string, id: EnclosureId): AppThu
     if (!answers) {
       return [];
     }
-    const otherIds = answers.enclosureIds.filter(checkedId => checkedId !== id);
-    const enclosureIds = answers.enclosureIds.includes(id) ? otherIds : [...otherIds, id];
-    const fields = { answers: { ...answers, enclosureIds } };
+    const fields = { answers: toggleEnclosureId(answers, id) };
     return [{ type: 'update', table: 'appeals', ids: [appealId], fields }];
   });

@@ -1,7 +1,7 @@
 import { isAppealUnsent } from '../appeals/appeal';
 import { FOLLOW_ON_QUESTION_IDS } from '../letters/followOnQuestions';
+import { isHearingFirst, isOutsideReview } from '../letters/letterLevel';
 import type { RequiredAnswer } from '../letters/missingAnswers';
-import { getAvailableLevels } from './filingRules';
 import type { WizardContext } from './wizardContext';
 import { type FieldName, readPendingValues } from './wizardValues';
 
@@ -16,6 +16,7 @@ const questions = {
   level: { step: 2, fields: ['level'] },
   reason: { step: 2, fields: ['denialReason'] },
   reasonText: { step: 2, fields: ['denialReasonText'] },
+  outsideOffice: { step: 2, fields: ['officeAddress', 'officeFax'] },
   deadline: {
     step: 3,
     fields: [
@@ -58,7 +59,9 @@ const isQuestionAsked = (questionId: QuestionId, { appeal, planType, values }: W
   const isUnsent = !appeal || isAppealUnsent(appeal);
   switch (questionId) {
     case 'level':
-      return isUnsent && getAvailableLevels(planType).length > 1;
+      return isUnsent && !isHearingFirst(planType);
+    case 'outsideOffice':
+      return isOutsideReview(values.level);
     case 'deadline':
       return isUnsent;
     case 'secondFollowOn':

@@ -4,10 +4,12 @@ import { joinDetails } from '../../shared/text';
 import { type Appeal, isAppealUnsent } from '../appeals/appeal';
 import { getLevelLabel, getReasonLabel } from '../appeals/appealLabels';
 import { getFollowOnQuestions } from '../letters/followOnQuestions';
+import { isHearingFirst, isOutsideReview } from '../letters/letterLevel';
 import { findMissingAnswers } from '../letters/missingAnswers';
+import { getRecipient } from '../letters/recipient';
+import { joinLines } from '../letters/template/textFormatting';
 import { getPlanTypeLabel } from '../plans/planTypeOptions';
 import { formatPrescriptionLabel } from '../prescriptions/prescriptionLabel';
-import { getAvailableLevels } from './filingRules';
 import {
   getQuestionStep,
   QUESTION_IDS,
@@ -26,13 +28,17 @@ export type ReviewItem = {
 
 export type ReviewSection = { title: string; items: ReviewItem[] };
 
-const joinLines = (...lines: (string | null | false)[]) => lines.filter(Boolean).join('\n');
+const describeRecipient = (appeal: Appeal): string => {
+  const { address, fax } = getRecipient(appeal);
+  return joinLines(address, fax && t('wizard.review.fax', { number: fax }));
+};
 
 /** An undefined answer hides its question. */
 const describeDenial = (appeal: Appeal) => {
   const { planSnapshot: plan, drugNameSnapshot: drugName, strengthSnapshot: strength } = appeal;
   const isUnsent = isAppealUnsent(appeal);
-  const hasLevelChoice = isUnsent && getAvailableLevels(plan.planType).length > 1;
+  const hasLevelChoice = isUnsent && !isHearingFirst(plan.planType);
+  const hasOutsideOffice = isOutsideReview(appeal.level);
   return {
     prescription: formatPrescriptionLabel({ drugName, strength }),
     plan: joinDetails(plan.insurer, getPlanTypeLabel(plan.planType)),
@@ -41,13 +47,13 @@ const describeDenial = (appeal: Appeal) => {
         plan.memberId,
         plan.groupNumber && t('wizard.review.group', { number: plan.groupNumber }),
       ),
-      plan.appealsAddress,
-      plan.appealsFax && t('wizard.review.fax', { number: plan.appealsFax }),
+      !hasOutsideOffice && describeRecipient(appeal),
     ),
     notice: joinDetails(formatDate(appeal.denialDate), appeal.referenceNo),
     level: hasLevelChoice ? getLevelLabel(appeal.level) : undefined,
     reason: getReasonLabel(appeal.denialReason),
     reasonText: appeal.denialReasonText,
+    outsideOffice: hasOutsideOffice ? describeRecipient(appeal) : undefined,
     deadline: isUnsent
       ? joinDetails(
           formatDate(appeal.deadline),

@@ -1,17 +1,19 @@
-import { addCalendarDays, type CalendarDate } from '../../shared/calendarDate';
+import type { CalendarDate } from '../../shared/calendarDate';
 import { formatDateInput, parseDateInput } from '../../shared/dateInput';
-import { t } from '../../shared/i18n/translate';
 import { EMPTY_ANSWERS } from '../appeals/answers';
 import { type Appeal, isAppealUnsent } from '../appeals/appeal';
 import { selectAppeal } from '../appeals/appealSelectors';
+import { calculateBenefitsDate, selectBenefitsFollowUp } from '../appeals/continuedBenefits';
+import { getSuggestedWindowDays } from '../appeals/deadline';
 import type { FollowUp } from '../deadlines/followUp';
 import { FOLLOW_ON_QUESTION_IDS } from '../letters/followOnQuestions';
+import { isHearingFirst } from '../letters/letterLevel';
+import { getOutsideOffice } from '../letters/recipient';
 import type { Plan, PlanSnapshot, PlanType } from '../plans/plan';
 import { isPrescriptionActive, type Prescription } from '../prescriptions/prescription';
 import { selectPlansById, selectPrescriptionsById } from '../store/selectors';
 import type { RootState } from '../store/store';
-import { CONTINUED_BENEFITS_DAYS, getAvailableLevels, getSuggestedWindowDays } from './filingRules';
-import type { WizardDraft } from './wizardDraft';
+import { isNewPlanSelected, type WizardDraft } from './wizardDraft';
 import { readPendingValues, type WizardValues } from './wizardValues';
 
 /** A draft resolved against the records: everything that a question reads. */
@@ -51,8 +53,14 @@ const getMemberValues = (snapshot: PlanSnapshot | undefined) => ({
 });
 
 const getAnswerValues = (appeal: Appeal | undefined, locale: string) => {
-  const { followOnAnswers, birthDate, representative, enclosureIds, ...plainAnswers } =
-    appeal?.answers ?? EMPTY_ANSWERS;
+  const {
+    followOnAnswers,
+    birthDate,
+    representative,
+    outsideOffice,
+    enclosureIds,
+    ...plainAnswers
+  } = appeal?.answers ?? EMPTY_ANSWERS;
   const [firstFollowOn = '', secondFollowOn = ''] = appeal
     ? FOLLOW_ON_QUESTION_IDS[appeal.denialReason].map(id => followOnAnswers[id])
     : [];
@@ -99,7 +107,7 @@ const resolveSubject = (state: RootState, draft: WizardDraft, appeal: Appeal | u
     plan,
     prescriptions,
     plans,
-    planType: planId === draft.id ? newPlanType : (planSnapshot?.planType ?? null),
+    planType: isNewPlanSelected(draft, planId) ? newPlanType : (planSnapshot?.planType ?? null),
     subjectValues: {
       prescriptionId,
       drugName: createdPrescription?.drugName ?? '',
@@ -124,21 +132,17 @@ export const createWizardContext = (state: RootState, draft: WizardDraft): Wizar
   const parsedDenialDate = parseDateInput(denialDateText, locale);
   const denialDate = 'date' in parsedDenialDate ? parsedDenialDate.date : null;
 
-  const levels = getAvailableLevels(subject.planType);
-  const chosenLevel = pendingValues.level ?? appeal?.level ?? levels[0];
-  const isLevelFixed = appeal !== undefined && !isAppealUnsent(appeal);
-  const level = isLevelFixed || levels.includes(chosenLevel) ? chosenLevel : levels[0];
+  const chosenLevel = pendingValues.level ?? appeal?.level ?? 'first_appeal';
+  const isUnsent = !appeal || isAppealUnsent(appeal);
+  const level = isUnsent && isHearingFirst(subject.planType) ? 'first_appeal' : chosenLevel;
+  const office = getOutsideOffice(appeal);
 
   const suggestedWindowDays =
     subject.planType && denialDate
       ? getSuggestedWindowDays(subject.planType, level, denialDate)
       : null;
-  const benefitsTitle = t('wizard.benefits.followUpTitle');
-  const benefitsFollowUp = state.records.followUps.find(
-    ({ appealId, title }) => appealId === appeal?.id && title === benefitsTitle,
-  );
-  const benefitsDate =
-    benefitsFollowUp?.dueDate ?? addCalendarDays(denialDate ?? today, CONTINUED_BENEFITS_DAYS);
+  const benefitsFollowUp = appeal && selectBenefitsFollowUp(state, appeal);
+  const benefitsDate = benefitsFollowUp?.dueDate ?? calculateBenefitsDate(denialDate ?? today);
 
   return {
     ...subject,
@@ -155,6 +159,8 @@ export const createWizardContext = (state: RootState, draft: WizardDraft): Wizar
       referenceNo: appeal?.referenceNo ?? '',
       denialReason: appeal?.denialReason ?? null,
       denialReasonText: appeal?.denialReasonText ?? '',
+      officeAddress: office.address,
+      officeFax: office.fax,
       deadlineSource: 'window',
       windowDays: String(appeal?.appealWindowDays ?? suggestedWindowDays ?? ''),
       printedDeadline: formatDateInput(appeal?.deadline ?? null, locale),

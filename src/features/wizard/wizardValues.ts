@@ -24,6 +24,8 @@ export const wizardValuesSchema = v.object({
   level: v.picklist(APPEAL_LEVELS),
   denialReason: v.nullable(v.picklist(DENIAL_REASONS)),
   denialReasonText: text,
+  officeAddress: text,
+  officeFax: text,
   deadlineSource: v.picklist(['window', 'printed']),
   windowDays: text,
   printedDeadline: text,

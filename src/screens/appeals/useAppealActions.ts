@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Appeal } from '../../features/appeals/appeal';
-import { selectAppealProgress, selectEffectiveMoves } from '../../features/appeals/appealSelectors';
+import { selectEffectiveMoves } from '../../features/appeals/appealSelectors';
 import { getNextStep, type NextStep } from '../../features/appeals/nextStep';
+import { selectAppealProgress } from '../../features/appeals/progressSelectors';
 import type { MoveTarget } from '../../features/appeals/transitions';
 import {
   exportCaseSummary,
@@ -23,7 +24,7 @@ export const useAppealActions = (appeal: Appeal, openStatusSheet: () => void) =>
   const [lastMove] = useAppSelector(state => selectEffectiveMoves(state, appealId)).slice(-1);
   const { changeStatus, confirmWithdrawal, confirmUndo, confirmDeletion } =
     useAppealCommands(appeal);
-  const [share, isSharing] = useAsyncAction(
+  const [startShare, isSharing] = useAsyncAction(
     (shareThunk: AppThunk) => dispatch(shareThunk),
     t('appeals.detail.shareFailed'),
   );
@@ -32,7 +33,7 @@ export const useAppealActions = (appeal: Appeal, openStatusSheet: () => void) =>
   const editLetter = () => navigation.navigate('Letter', { appealId });
   const regenerateLetter = () =>
     navigation.navigate('Letter', { appealId, shouldRegenerate: true });
-  const exportSummary = () => share(exportCaseSummary(appealId));
+  const exportSummary = () => startShare(exportCaseSummary(appealId));
   const undoLastMove = lastMove && (() => confirmUndo(lastMove));
   const openPrescription = () =>
     prescriptionId && navigation.navigate('PrescriptionEditor', { prescriptionId });
@@ -50,6 +51,7 @@ export const useAppealActions = (appeal: Appeal, openStatusSheet: () => void) =>
   const stepHandlers: Record<NextStep, () => void> = {
     finishAnswers: editAnswers,
     buildLetter: editLetter,
+    updateLetter: regenerateLetter,
     confirmLetter: moveHandlers.ready,
     sendLetter: moveHandlers.submitted,
     awaitDecision: openStatusSheet,
@@ -76,8 +78,8 @@ export const useAppealActions = (appeal: Appeal, openStatusSheet: () => void) =>
     confirmDeletion,
     openLetter: (letterVersionId: string) =>
       navigation.navigate('Letter', { appealId, letterVersionId }),
-    shareLetter: (letterVersionId: string) => share(shareLetterVersion(letterVersionId)),
-    messagePrescriber: () => share(sharePrescriberRequest(appealId)),
+    shareLetter: (letterVersionId: string) => startShare(shareLetterVersion(letterVersionId)),
+    messagePrescriber: () => startShare(sharePrescriberRequest(appealId)),
     editDenial: () => navigation.navigate('DenialEditor', { appealId }),
     addFollowUp: () => navigation.navigate('FollowUpEditor', { appealId }),
     openCallLog: (callLogId?: string) =>

@@ -4,6 +4,7 @@ import {
   buildFollowUp,
   type DatasetOverrides,
 } from '../../../dev/scenarios/buildRows';
+import { buildAppealDataset } from '../../../test/support/createAppealStore';
 import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
 
 const followUp = buildFollowUp({ dueDate: '2027-01-20', title: 'Call the plan' });
@@ -67,7 +68,7 @@ it('keeps the date of a snoozed filing deadline', async () => {
 
 describe('completing a filing deadline', () => {
   it('opens the submission form when the letter is ready', async () => {
-    await openDeadlines({ appeals: [buildAppeal({ status: 'ready' })] });
+    await openDeadlines(buildAppealDataset({ status: 'ready' }));
     await pressControl(/^Mark submitted/);
     expect(screen.getByRole('radio', { name: /Fax/ })).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { Appeal } from '../../features/appeals/appeal';
 import { loadCurrentLetter } from '../../features/letters/draftThunks';
+import { findMissingAnswers } from '../../features/letters/missingAnswers';
 import { useAppDispatch } from '../../features/store/hooks';
 import { t } from '../../shared/i18n/translate';
 import { EmptyState } from '../../shared/ui/EmptyState';
@@ -10,6 +11,7 @@ import { LetterPlaceholder } from '../../widgets/letters/LetterPlaceholder';
 import { LetterScrollView } from '../../widgets/letters/LetterScrollView';
 import { describeMissingAnswers } from './describeMissingAnswers';
 import { LetterWorkspace } from './LetterWorkspace';
+import { useDraftAutosave } from './useDraftAutosave';
 import { useLoadOnFocus } from './useLoadOnFocus';
 
 type CurrentLetterProps = { appeal: Appeal; shouldRegenerate: boolean };
@@ -18,8 +20,14 @@ export const CurrentLetter = ({ appeal, shouldRegenerate }: CurrentLetterProps) 
   const appealId = appeal.id;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { loadState, setValue, reload } = useLoadOnFocus(
-    useCallback(() => dispatch(loadCurrentLetter(appealId)), [appealId, dispatch]),
+  const autosave = useDraftAutosave(appealId);
+  const { getPendingLetter } = autosave;
+  // Text whose write failed is newer than the stored draft.
+  const { loadState, setValue, reloadValue } = useLoadOnFocus(
+    useCallback(
+      async () => getPendingLetter() ?? dispatch(loadCurrentLetter(appealId)),
+      [appealId, dispatch, getPendingLetter],
+    ),
   );
 
   if (loadState.status === 'loaded' && loadState.value) {
@@ -27,6 +35,7 @@ export const CurrentLetter = ({ appeal, shouldRegenerate }: CurrentLetterProps) 
       <LetterWorkspace
         appeal={appeal}
         letter={loadState.value}
+        autosave={autosave}
         onChange={setValue}
         shouldRegenerate={shouldRegenerate}
       />
@@ -40,7 +49,11 @@ export const CurrentLetter = ({ appeal, shouldRegenerate }: CurrentLetterProps) 
           <EmptyState
             illustration="appeals"
             title={t('letters.missing.title')}
-            message={describeMissingAnswers(appeal)}
+            message={
+              findMissingAnswers(appeal).length > 0
+                ? describeMissingAnswers(appeal)
+                : t('letters.missing.unseenMessage')
+            }
             actions={[
               {
                 label: t('letters.missing.action'),
@@ -50,7 +63,7 @@ export const CurrentLetter = ({ appeal, shouldRegenerate }: CurrentLetterProps) 
           />
         </LetterScrollView>
       ) : (
-        <LetterPlaceholder hasFailed={loadState.status === 'failed'} onRetry={reload} />
+        <LetterPlaceholder hasFailed={loadState.status === 'failed'} onRetry={reloadValue} />
       )}
     </>
   );

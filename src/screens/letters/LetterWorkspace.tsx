@@ -26,6 +26,7 @@ import { LetterFooter } from '../../widgets/letters/LetterFooter';
 import { LetterMenu } from '../../widgets/letters/LetterMenu';
 import { LetterPaper } from '../../widgets/letters/LetterPaper';
 import { LetterScrollView } from '../../widgets/letters/LetterScrollView';
+import type { DraftAutosave } from './useDraftAutosave';
 import { useLetterEditing } from './useLetterEditing';
 import { useRegenerateLetter } from './useRegenerateLetter';
 import { useSaveLetter } from './useSaveLetter';
@@ -33,6 +34,7 @@ import { useSaveLetter } from './useSaveLetter';
 type LetterWorkspaceProps = {
   appeal: Appeal;
   letter: LetterText;
+  autosave: DraftAutosave;
   onChange: (letter: LetterText) => void;
   shouldRegenerate: boolean;
 };
@@ -41,6 +43,7 @@ type LetterWorkspaceProps = {
 export const LetterWorkspace = ({
   appeal,
   letter,
+  autosave,
   onChange,
   shouldRegenerate,
 }: LetterWorkspaceProps) => {
@@ -53,18 +56,23 @@ export const LetterWorkspace = ({
   const keyboardOffset = insets.top - insets.bottom;
   const versions = useAppSelector(state => selectAppealLetters(state, appealId));
   const savedVersion = useAppSelector(state => selectUnchangedLetterVersion(state, appealId));
-  const editing = useLetterEditing(appealId, letter, onChange);
+  const editing = useLetterEditing(autosave, letter, onChange);
   const footerProps = useSaveLetter(appealId, editing);
-  const regenerate = useRegenerateLetter(appeal, letter, onChange);
+  const showStoredDraft = (storedLetter: LetterText) => {
+    autosave.clearPendingLetter();
+    onChange(storedLetter);
+  };
+  const reviewAnswers = () => navigation.navigate('Wizard', { appealId });
+  const startRegeneration = useRegenerateLetter(appeal, letter, showStoredDraft);
   const regenerateWithToast = () =>
-    regenerate(() => showToast({ message: t('letters.regenerated') }));
+    startRegeneration(() => showToast({ message: t('letters.regenerated') }));
   const [changeEnclosure] = useAsyncAction(async (enclosureId: EnclosureId) =>
-    onChange(await dispatch(toggleEnclosure(appealId, enclosureId, letter))),
+    showStoredDraft(await dispatch(toggleEnclosure(appealId, enclosureId, letter))),
   );
 
   const handleRegenerateParameter = useEffectEvent(() => {
     navigation.setParams({ shouldRegenerate: false });
-    regenerate();
+    startRegeneration();
   });
   useEffect(() => {
     if (shouldRegenerate) {
@@ -89,7 +97,7 @@ export const LetterWorkspace = ({
               <LetterMenu
                 versions={versions}
                 onRegenerate={regenerateWithToast}
-                onReviewAnswers={() => navigation.navigate('Wizard', { appealId })}
+                onReviewAnswers={reviewAnswers}
                 onOpenVersion={letterVersionId =>
                   navigation.push('Letter', { appealId, letterVersionId })
                 }
@@ -102,7 +110,12 @@ export const LetterWorkspace = ({
         <LetterEditor initialBody={letter.body} onChangeBody={editing.changeBody} />
       ) : (
         <LetterScrollView>
-          <LetterBanners appeal={appeal} letter={letter} onRegenerate={regenerateWithToast} />
+          <LetterBanners
+            appeal={appeal}
+            letter={letter}
+            onRegenerate={regenerateWithToast}
+            onReviewAnswers={reviewAnswers}
+          />
           <EnclosureChecklist enclosures={getEnclosures(appeal)} onToggle={changeEnclosure} />
           <LetterCaption
             text={

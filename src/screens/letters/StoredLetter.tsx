@@ -3,7 +3,10 @@ import History from 'lucide-react-native/icons/history';
 import { useCallback } from 'react';
 import type { LoadedRow } from '../../features/database/tables';
 import { describeLetterVersion } from '../../features/letters/describeLetterVersion';
-import { selectCurrentLetterVersion } from '../../features/letters/letterSelectors';
+import {
+  selectCurrentLetterVersion,
+  selectIsCurrentVersionOutdated,
+} from '../../features/letters/letterSelectors';
 import { loadLetterVersionBody } from '../../features/letters/versionThunks';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { t } from '../../shared/i18n/translate';
@@ -15,6 +18,7 @@ import { LetterFooter } from '../../widgets/letters/LetterFooter';
 import { LetterPaper } from '../../widgets/letters/LetterPaper';
 import { LetterPlaceholder } from '../../widgets/letters/LetterPlaceholder';
 import { LetterScrollView } from '../../widgets/letters/LetterScrollView';
+import { OutdatedLetterBanner } from '../../widgets/letters/OutdatedLetterBanner';
 import { useLoadOnFocus } from './useLoadOnFocus';
 import { useShareLetterVersion } from './useShareLetterVersion';
 
@@ -26,16 +30,20 @@ export const StoredLetter = ({ letterVersion }: StoredLetterProps) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootScreenProps<'Letter'>['navigation']>();
   const isCurrent = useAppSelector(state => selectCurrentLetterVersion(state, appealId)?.id === id);
+  const isOutdated = useAppSelector(
+    state => isCurrent && selectIsCurrentVersionOutdated(state, appealId),
+  );
   const [shareVersion, isExporting] = useShareLetterVersion();
-  const { loadState, reload } = useLoadOnFocus(
+  const { loadState, reloadValue } = useLoadOnFocus(
     useCallback(() => dispatch(loadLetterVersionBody(id)), [id, dispatch]),
   );
 
-  const openCurrentLetter = () => {
+  const openCurrentLetter = (shouldRegenerate: boolean) => {
     if (navigation.getState().routes.at(-2)?.name === 'Letter') {
       navigation.goBack();
+      navigation.navigate('Letter', { appealId, shouldRegenerate });
     } else {
-      navigation.replace('Letter', { appealId });
+      navigation.replace('Letter', { appealId, shouldRegenerate });
     }
   };
 
@@ -45,27 +53,31 @@ export const StoredLetter = ({ letterVersion }: StoredLetterProps) => {
       {loadState.status === 'loaded' ? (
         <>
           <LetterScrollView>
-            <Banner
-              icon={History}
-              message={
-                isCurrent ? t('letters.storedVersion.latest') : t('letters.storedVersion.earlier')
-              }
-              actions={[
-                {
-                  label: isCurrent
-                    ? t('letters.storedVersion.editAction')
-                    : t('letters.storedVersion.openAction'),
-                  onPress: openCurrentLetter,
-                },
-              ]}
-            />
+            {isOutdated ? (
+              <OutdatedLetterBanner onRegenerate={() => openCurrentLetter(true)} />
+            ) : (
+              <Banner
+                icon={History}
+                message={
+                  isCurrent ? t('letters.storedVersion.latest') : t('letters.storedVersion.earlier')
+                }
+                actions={[
+                  {
+                    label: isCurrent
+                      ? t('letters.storedVersion.editAction')
+                      : t('letters.storedVersion.openAction'),
+                    onPress: () => openCurrentLetter(false),
+                  },
+                ]}
+              />
+            )}
             <LetterCaption text={describeLetterVersion(letterVersion)} />
             <LetterPaper body={loadState.value} />
           </LetterScrollView>
           <LetterFooter onExport={() => shareVersion(id)} isExporting={isExporting} />
         </>
       ) : (
-        <LetterPlaceholder hasFailed={loadState.status === 'failed'} onRetry={reload} />
+        <LetterPlaceholder hasFailed={loadState.status === 'failed'} onRetry={reloadValue} />
       )}
     </>
   );

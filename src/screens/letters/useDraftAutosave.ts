@@ -10,7 +10,10 @@ import { useToast } from '../../shared/ui/overlay/ToastProvider';
 
 const AUTOSAVE_DELAY_MS = 500;
 
-/** Writes typed text after a pause, on leaving the route, and when the app leaves the foreground. */
+/**
+ * Writes typed text after a pause, on leaving the route, and when the app leaves the foreground.
+ * The text stays pending until a write succeeds, so each of those events retries a failed one.
+ */
 export const useDraftAutosave = (appealId: string) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -20,20 +23,29 @@ export const useDraftAutosave = (appealId: string) => {
   const pendingLetterRef = useRef<LetterText | null>(null);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const flushDraft = useCallback(() => {
+  const getPendingLetter = useCallback(() => pendingLetterRef.current, []);
+
+  const clearPendingLetter = useCallback(() => {
+    pendingLetterRef.current = null;
+    setHasWriteFailed(false);
+  }, []);
+
+  const flushDraft = useCallback(async () => {
     clearTimeout(timerRef.current);
     const letter = pendingLetterRef.current;
-    pendingLetterRef.current = null;
-    if (letter) {
-      dispatch(saveLetterDraft(appealId, letter)).then(
-        () => setHasWriteFailed(false),
-        () => {
-          setHasWriteFailed(true);
-          showToast({ tone: 'error', message: t('letters.errors.draftFailed') });
-        },
-      );
+    if (!letter) {
+      return;
     }
-  }, [appealId, dispatch, showToast]);
+    try {
+      await dispatch(saveLetterDraft(appealId, letter));
+      if (pendingLetterRef.current === letter) {
+        clearPendingLetter();
+      }
+    } catch {
+      setHasWriteFailed(true);
+      showToast({ tone: 'error', message: t('letters.errors.draftFailed') });
+    }
+  }, [appealId, clearPendingLetter, dispatch, showToast]);
 
   useFocusEffect(
     useCallback(() => {
@@ -54,6 +66,7 @@ export const useDraftAutosave = (appealId: string) => {
       isDestructive: true,
     });
     if (result === 'confirm') {
+      pendingLetterRef.current = null;
       navigation.dispatch(data.action);
     }
   });
@@ -64,5 +77,7 @@ export const useDraftAutosave = (appealId: string) => {
     timerRef.current = setTimeout(flushDraft, AUTOSAVE_DELAY_MS);
   };
 
-  return { scheduleDraft, flushDraft, clearWriteFailure: () => setHasWriteFailed(false) };
+  return { scheduleDraft, flushDraft, getPendingLetter, clearPendingLetter };
 };
+
+export type DraftAutosave = ReturnType<typeof useDraftAutosave>;

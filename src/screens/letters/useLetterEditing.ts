@@ -1,16 +1,15 @@
 import { useRef, useState } from 'react';
 import type { LetterText } from '../../features/letters/letterText';
-import { useDraftAutosave } from './useDraftAutosave';
+import type { DraftAutosave } from './useDraftAutosave';
 
 /** Edit mode. Typed text stays out of React state until editing ends, so typing renders nothing. */
 export const useLetterEditing = (
-  appealId: string,
+  { scheduleDraft, flushDraft, clearPendingLetter }: DraftAutosave,
   letter: LetterText,
   onChange: (letter: LetterText) => void,
 ) => {
   const [isEditing, setIsEditing] = useState(false);
   const typedLetterRef = useRef<LetterText | null>(null);
-  const { scheduleDraft, flushDraft, clearWriteFailure } = useDraftAutosave(appealId);
 
   const changeBody = (body: string) => {
     typedLetterRef.current = { ...letter, body, isEdited: true };
@@ -32,6 +31,6 @@ export const useLetterEditing = (
     changeBody,
     getLatestLetter,
     finishEditing,
-    clearWriteFailure,
+    clearPendingLetter,
   };
 };

@@ -7,9 +7,9 @@ type LoadState<Value> = { status: 'loading' | 'failed' } | { status: 'loaded'; v
 export const useLoadOnFocus = <Value>(loadValue: () => Promise<Value>) => {
   const [loadState, setLoadState] = useState<LoadState<Value>>({ status: 'loading' });
   const setValue = useCallback((value: Value) => setLoadState({ status: 'loaded', value }), []);
-  const reload = useCallback(() => {
+  const reloadValue = useCallback(() => {
     loadValue().then(setValue, () => setLoadState({ status: 'failed' }));
   }, [loadValue, setValue]);
-  useFocusEffect(reload);
-  return { loadState, setValue, reload };
+  useFocusEffect(reloadValue);
+  return { loadState, setValue, reloadValue };
 };

@@ -39,7 +39,7 @@ export const useRegenerateLetter = (
       isDestructive: true,
     })) === 'confirm';
 
-  const [regenerate] = useAsyncAction(async (onRegenerated?: () => void) => {
+  const [startRegeneration] = useAsyncAction(async (onRegenerated?: () => void) => {
     if (findMissingAnswers(appeal).length > 0) {
       await offerWizard();
     } else if (!letter.isEdited || (await confirmReplacement())) {
@@ -47,5 +47,5 @@ export const useRegenerateLetter = (
       onRegenerated?.();
     }
   });
-  return regenerate;
+  return startRegeneration;
 };

@@ -13,7 +13,7 @@ export const useSaveLetter = (appealId: string, editing: ReturnType<typeof useLe
   const showToast = useToast();
   const [shareVersion, isExporting] = useShareLetterVersion();
 
-  const [submit, isPending] = useAsyncAction(async (intent: 'save' | 'export') => {
+  const [submitLetter, isPending] = useAsyncAction(async (intent: 'save' | 'export') => {
     const letter = editing.getLatestLetter();
     if (getLetterError(letter.body)) {
       // The editor shows the error beside the text.
@@ -22,7 +22,7 @@ export const useSaveLetter = (appealId: string, editing: ReturnType<typeof useLe
     }
     editing.finishEditing();
     const { letterVersionId, isReused } = await dispatch(saveLetterVersion(appealId, letter));
-    editing.clearWriteFailure();
+    editing.clearPendingLetter();
     if (intent === 'export') {
       await shareVersion(letterVersionId);
     } else {
@@ -31,8 +31,8 @@ export const useSaveLetter = (appealId: string, editing: ReturnType<typeof useLe
   });
 
   return {
-    onSave: () => submit('save'),
-    onExport: () => submit('export'),
+    onSave: () => submitLetter('save'),
+    onExport: () => submitLetter('export'),
     isSaving: isPending && !isExporting,
     isExporting,
   };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
+import { buildPlanSnapshotDialog } from '../../features/plans/linkedAppeals';
 import type { Plan } from '../../features/plans/plan';
 import {
   buildPlanFormValues,
@@ -50,10 +51,17 @@ export const PlanEditorScreen = ({ navigation, route }: RootScreenProps<'PlanEdi
   };
 
   const saveEditedPlan = async (editedPlan: Plan) => {
-    const dialog = buildTypeChangeDialog(store.getState(), editedPlan);
-    const result = dialog && (await showDialog(dialog));
-    if (result !== 'cancel') {
-      await dispatch(savePlan(editedPlan, { shouldUpdateWindows: result === 'confirm' }));
+    const snapshotDialog = buildPlanSnapshotDialog(store.getState(), editedPlan);
+    const snapshotResult = snapshotDialog && (await showDialog(snapshotDialog));
+    if (snapshotResult === 'cancel') {
+      return;
+    }
+    const shouldUpdateAppeals = snapshotResult === 'confirm';
+    const windowDialog = buildTypeChangeDialog(store.getState(), editedPlan, shouldUpdateAppeals);
+    const windowResult = windowDialog && (await showDialog(windowDialog));
+    if (windowResult !== 'cancel') {
+      const shouldUpdateWindows = windowResult === 'confirm';
+      await dispatch(savePlan(editedPlan, { shouldUpdateAppeals, shouldUpdateWindows }));
       showToast({ message: t('plans.saved') });
       close();
     }

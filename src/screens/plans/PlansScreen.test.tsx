@@ -6,7 +6,7 @@ import {
   buildPlan,
   buildPrescription,
 } from '../../../dev/scenarios/buildRows';
-import { pressControl, renderApp } from '../../../test/support/renderApp';
+import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
 import { readRecords } from '../../features/database/readDatabase';
 
 const plan = buildPlan({
@@ -81,6 +81,27 @@ it.each([
     expect(await readRecords(database)).toMatchObject({
       plans: [{ planType }],
       appeals: [{ appealWindowDays }],
+    });
+  },
+);
+
+it.each([
+  ['Change both', 'NewCo', 'NewCo'],
+  ['Save and keep my appeal as is', 'NewCo', 'Harbor Health'],
+  ['Cancel', 'Harbor Health', 'Harbor Health'],
+])(
+  'answering an insurer change with %j leaves the plan %j and the snapshot %j',
+  async (answer, insurer, snapshotInsurer) => {
+    const { database } = await openPlans();
+    await pressControl(/^Harbor Health/);
+    await fillField('Insurer', 'NewCo');
+    await pressControl('Save');
+
+    await pressControl(answer);
+
+    expect(await readRecords(database)).toMatchObject({
+      plans: [{ insurer }],
+      appeals: [{ planSnapshot: { insurer: snapshotInsurer } }],
     });
   },
 );

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  buildAppeal,
   buildPayment,
   buildPlan,
   buildPrescription,
@@ -197,3 +198,26 @@ describe('a stored prescription', () => {
     },
   );
 });
+
+it.each([
+  ['Change both', '7.5 mg'],
+  ['Save and keep my appeal as is', '5 mg'],
+])(
+  'answering a strength change with %j leaves strengthSnapshot %j',
+  async (answer, strengthSnapshot) => {
+    const prescription = buildPrescription();
+    const { database } = await openEditor(/Zepbound/, {
+      prescriptions: [prescription],
+      appeals: [buildAppeal({ prescriptionId: prescription.id })],
+    });
+    await pressControl('7.5 mg', 'radio');
+    await pressControl('Save');
+
+    await pressControl(answer);
+
+    expect(await readRecords(database)).toMatchObject({
+      prescriptions: [{ strength: '7.5 mg' }],
+      appeals: [{ strengthSnapshot }],
+    });
+  },
+);

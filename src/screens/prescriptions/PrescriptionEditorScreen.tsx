@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { buildDeletionDialog } from '../../features/prescriptions/deletionDialog';
+import { buildDrugSnapshotDialog } from '../../features/prescriptions/linkedAppeals';
 import type { Prescription } from '../../features/prescriptions/prescription';
 import {
   buildPrescriptionFormValues,
@@ -57,11 +58,20 @@ export const PrescriptionEditorScreen = ({
     schema: createPrescriptionFormSchema(locale),
     defaultValues: buildPrescriptionFormValues(prescription, { plans, today, locale }),
     onSave: async ({ shouldLinkPayments, ...fields }, closeForm) => {
-      await dispatch(
-        prescription
-          ? savePrescription({ ...prescription, ...fields }, { shouldLinkPayments })
-          : addPrescription(fields),
-      );
+      if (prescription) {
+        const editedPrescription = { ...prescription, ...fields };
+        const dialog = buildDrugSnapshotDialog(store.getState(), editedPrescription);
+        const result = dialog && (await showDialog(dialog));
+        if (result === 'cancel') {
+          return;
+        }
+        const shouldUpdateAppeals = result === 'confirm';
+        await dispatch(
+          savePrescription(editedPrescription, { shouldLinkPayments, shouldUpdateAppeals }),
+        );
+      } else {
+        await dispatch(addPrescription(fields));
+      }
       showToast({ message: t('prescriptions.saved') });
       closeForm();
     },

@@ -6,11 +6,11 @@ import { DisclaimerPage } from '../../widgets/settings/DisclaimerPage';
 
 export const WelcomeScreen = () => {
   const dispatch = useAppDispatch();
-  const [accept, isAccepting] = useAsyncAction(() => dispatch(acceptDisclaimer()));
+  const [submitAcceptance, isAccepting] = useAsyncAction(() => dispatch(acceptDisclaimer()));
   return (
     <DisclaimerPage
       title={t('settings.disclaimer.title')}
-      onAccept={accept}
+      onAccept={submitAcceptance}
       isAccepting={isAccepting}
     />
   );

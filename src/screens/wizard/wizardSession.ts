@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../features/store/hooks';
 import { createDraftWriter, type DraftWriter } from '../../features/wizard/createDraftWriter';
 import { deleteDraft, openDraft } from '../../features/wizard/draftThunks';
 import { closeDraft } from '../../features/wizard/questionThunks';
-import { NO_POSITION, type WizardDraft } from '../../features/wizard/wizardDraft';
+import { isReviewOnlyDraft, type WizardDraft } from '../../features/wizard/wizardDraft';
 import { t } from '../../shared/i18n/translate';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { useToast } from '../../shared/ui/overlay/ToastProvider';
@@ -43,7 +43,7 @@ export const useOpenedSession = ({ route, navigation }: RootScreenProps<'Wizard'
     return {
       ...writer,
       openedDraft,
-      isReviewOnly: openedDraft.questionId === NO_POSITION,
+      isReviewOnly: isReviewOnlyDraft(openedDraft),
       rootNavigation: navigation,
       showAutosaveError,
       saveAnswers: async () => {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Appeal } from '../../features/appeals/appeal';
 import { getReasonLabel, getReasonTerm } from '../../features/appeals/appealLabels';
+import { getRecipient } from '../../features/letters/recipient';
 import { getPlanTypeLabel } from '../../features/plans/planTypeOptions';
 import { formatDate } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
@@ -31,6 +32,7 @@ type DenialFactsCardProps = { appeal: Appeal };
 
 export const DenialFactsCard = ({ appeal }: DenialFactsCardProps) => {
   const { denialReason, planSnapshot: plan } = appeal;
+  const recipient = getRecipient(appeal);
   return (
     <Card style={styles.card}>
       <Fact
@@ -57,8 +59,8 @@ export const DenialFactsCard = ({ appeal }: DenialFactsCardProps) => {
         value={joinDetails(plan.insurer, plan.planName)}
         detail={getPlanTypeLabel(plan.planType)}
       />
-      <Fact label={t('appeals.facts.address')} value={plan.appealsAddress} />
-      <Fact label={t('appeals.facts.fax')} value={plan.appealsFax} />
+      <Fact label={t('appeals.facts.address')} value={recipient.address} />
+      <Fact label={t('appeals.facts.fax')} value={recipient.fax} />
     </Card>
   );
 };

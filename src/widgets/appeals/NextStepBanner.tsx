@@ -14,6 +14,7 @@ import { Banner } from '../../shared/ui/Banner';
 const stepIcons: Record<NextStep, LucideIcon> = {
   finishAnswers: FilePenLine,
   buildLetter: FilePenLine,
+  updateLetter: FilePenLine,
   confirmLetter: FileText,
   sendLetter: Send,
   awaitDecision: Hourglass,

@@ -1,30 +1,39 @@
-import History from 'lucide-react-native/icons/history';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { Appeal } from '../../features/appeals/appeal';
 import { getFilingDeadline } from '../../features/appeals/deadline';
-import { getLetterLevel, isOutsideReview } from '../../features/letters/letterLevel';
+import { isOutsideReview } from '../../features/letters/letterLevel';
 import { isLetterOutdated, type LetterText } from '../../features/letters/letterText';
+import { getRecipient } from '../../features/letters/recipient';
 import { t } from '../../shared/i18n/translate';
 import { Banner } from '../../shared/ui/Banner';
+import { OutdatedLetterBanner } from './OutdatedLetterBanner';
 
-type LetterBannersProps = { appeal: Appeal; letter: LetterText; onRegenerate: () => void };
+type LetterBannersProps = {
+  appeal: Appeal;
+  letter: LetterText;
+  onRegenerate: () => void;
+  onReviewAnswers: () => void;
+};
 
-export const LetterBanners = ({ appeal, letter, onRegenerate }: LetterBannersProps) => (
+const isOfficeUnknown = (appeal: Appeal): boolean => {
+  const { address, fax } = getRecipient(appeal);
+  return isOutsideReview(appeal.level) && getFilingDeadline(appeal) !== null && !address && !fax;
+};
+
+export const LetterBanners = ({
+  appeal,
+  letter,
+  onRegenerate,
+  onReviewAnswers,
+}: LetterBannersProps) => (
   <>
-    {isLetterOutdated(letter, appeal) && (
-      <Banner
-        icon={History}
-        tone="warning"
-        title={t('letters.outdated.title')}
-        message={t('letters.outdated.message')}
-        actions={[{ label: t('letters.outdated.action'), onPress: onRegenerate }]}
-      />
-    )}
-    {isOutsideReview(getLetterLevel(appeal)) && getFilingDeadline(appeal) !== null && (
+    {isLetterOutdated(letter, appeal) && <OutdatedLetterBanner onRegenerate={onRegenerate} />}
+    {isOfficeUnknown(appeal) && (
       <Banner
         icon={MapPin}
         title={t('letters.outsideReview.title')}
         message={t('letters.outsideReview.message')}
+        actions={[{ label: t('letters.outsideReview.action'), onPress: onReviewAnswers }]}
       />
     )}
   </>

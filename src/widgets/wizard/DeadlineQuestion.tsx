@@ -1,7 +1,8 @@
 import Pill from 'lucide-react-native/icons/pill';
 import { useController, useWatch } from 'react-hook-form';
+import { CONTINUED_BENEFITS_DAYS } from '../../features/appeals/continuedBenefits';
 import { calculateDeadline } from '../../features/appeals/deadline';
-import { CONTINUED_BENEFITS_DAYS, isMedicaid } from '../../features/wizard/filingRules';
+import { isMedicaid } from '../../features/plans/plan';
 import { findWindowDays } from '../../features/wizard/questionSchemas';
 import type { WizardContext } from '../../features/wizard/wizardContext';
 import type { WizardValues } from '../../features/wizard/wizardValues';

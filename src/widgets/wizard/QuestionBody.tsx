@@ -6,6 +6,7 @@ import { DeadlineQuestion } from './DeadlineQuestion';
 import {
   LevelQuestion,
   NoticeQuestion,
+  OutsideOfficeQuestion,
   ReasonQuestion,
   ReasonTextQuestion,
 } from './denialQuestions';
@@ -31,6 +32,7 @@ const fieldComponents: Record<Exclude<QuestionId, FollowOnId>, ComponentType<Que
   level: LevelQuestion,
   reason: ReasonQuestion,
   reasonText: ReasonTextQuestion,
+  outsideOffice: OutsideOfficeQuestion,
   deadline: DeadlineQuestion,
   diagnosis: DiagnosisQuestion,
   priorTreatments: PriorTreatmentsQuestion,

@@ -1,11 +1,10 @@
-import { DENIAL_REASONS } from '../../features/appeals/appeal';
+import { APPEAL_LEVELS, DENIAL_REASONS } from '../../features/appeals/appeal';
 import {
   getLevelDescription,
   getLevelLabel,
   getReasonDescription,
   getReasonLabel,
 } from '../../features/appeals/appealLabels';
-import { getAvailableLevels } from '../../features/wizard/filingRules';
 import { t } from '../../shared/i18n/translate';
 import { FormDateField } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
@@ -39,11 +38,11 @@ export const NoticeQuestion = ({ context: { appeal, locale, today } }: QuestionP
   );
 };
 
-export const LevelQuestion = ({ context }: QuestionProps) => (
+export const LevelQuestion = () => (
   <OptionCardsField
     name="level"
     label={t('wizard.questions.level.label')}
-    options={getAvailableLevels(context.planType).map(level => ({
+    options={APPEAL_LEVELS.map(level => ({
       value: level,
       label: getLevelLabel(level),
       description: getLevelDescription(level),
@@ -70,4 +69,11 @@ export const ReasonTextQuestion = ({ context }: QuestionProps) => (
     example={t('wizard.examples.denialReasonText')}
     isOptional={context.values.denialReason !== 'other'}
   />
+);
+
+export const OutsideOfficeQuestion = () => (
+  <>
+    <QuestionTextField name="officeAddress" isOptional {...inputPresets.address} />
+    <QuestionTextField name="officeFax" isOptional isLastField {...inputPresets.phone} />
+  </>
 );

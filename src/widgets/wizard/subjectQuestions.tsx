@@ -158,20 +158,32 @@ export const PlanQuestion = ({ context, canAutoFocus }: QuestionProps) => {
   );
 };
 
-export const MemberQuestion = ({ context, canAutoFocus }: QuestionProps) => (
-  <>
-    <QuestionTextField
-      name="memberId"
-      autoFocus={canAutoFocus && context.values.memberId === ''}
-      {...inputPresets.identifier}
-    />
-    <QuestionTextField name="groupNumber" isOptional {...inputPresets.identifier} />
-    <QuestionTextField
-      name="appealsAddress"
-      hint={t('wizard.fields.appealsAddressHint')}
-      isOptional
-      {...inputPresets.address}
-    />
-    <QuestionTextField name="appealsFax" isOptional isLastField {...inputPresets.phone} />
-  </>
-);
+export const MemberQuestion = ({ context, canAutoFocus }: QuestionProps) => {
+  const hasPlanAddress = useIsFieldShown('appealsAddress', context);
+  return (
+    <>
+      <QuestionTextField
+        name="memberId"
+        autoFocus={canAutoFocus && context.values.memberId === ''}
+        {...inputPresets.identifier}
+      />
+      <QuestionTextField
+        name="groupNumber"
+        isOptional
+        isLastField={!hasPlanAddress}
+        {...inputPresets.identifier}
+      />
+      {hasPlanAddress && (
+        <>
+          <QuestionTextField
+            name="appealsAddress"
+            hint={t('wizard.fields.appealsAddressHint')}
+            isOptional
+            {...inputPresets.address}
+          />
+          <QuestionTextField name="appealsFax" isOptional isLastField {...inputPresets.phone} />
+        </>
+      )}
+    </>
+  );
+};

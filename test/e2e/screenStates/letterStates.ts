@@ -29,6 +29,13 @@ const startFirstAppeal = async (page: Page) => {
   await pressControl(page, 'I got a denial');
 };
 
+const openOutdatedAppeal = async (page: Page) => {
+  await openAppeal(page, 'Ready to send');
+  await pressControl(page, 'Edit the denial');
+  await fillField(page, 'Reference number', 'PA-50001');
+  await pressControl(page, 'Save');
+};
+
 const letterSteps: Record<string, (page: Page) => Promise<unknown>> = {
   preview: async () => undefined,
   end: page => page.getByText(/^Signature:/).evaluate(element => element.scrollIntoView()),
@@ -83,14 +90,32 @@ export const letterStates: ScreenState[] = [
     parameters: { scenario: 'large' },
     navigate: page => openLetter(page, 'Escalated'),
   },
+  { name: 'letters-outdated-next-step', navigate: openOutdatedAppeal },
   {
     name: 'letters-outdated',
     navigate: async page => {
-      await openAppeal(page, 'Ready to send');
-      await pressControl(page, 'Edit the denial');
-      await fillField(page, 'Reference number', 'PA-50001');
-      await pressControl(page, 'Save');
+      await openOutdatedAppeal(page);
       await pressControl(page, 'Edit letter');
+    },
+  },
+  {
+    name: 'letters-outdated-version',
+    navigate: async page => {
+      await openOutdatedAppeal(page);
+      await pressControl(page, 'Edit letter');
+      await chooseMenuAction(page, 'Version 1');
+    },
+  },
+  {
+    name: 'letters-unseen-answers',
+    parameters: { scenario: 'empty' },
+    navigate: async page => {
+      await startFirstAppeal(page);
+      await answerWizard(page);
+      await pressControl(page, 'Back');
+      await pressControl(page, 'Save and close');
+      await openAppeal(page, 'Draft');
+      await pressControl(page, 'Build letter');
     },
   },
   {

@@ -67,6 +67,11 @@ export const prescriptionStates: ScreenState[] = [
   ]),
   defineState('prescriptions-editor-save-failed', [openZepbound, failWrites, press('Save')]),
   defineState('prescriptions-delete-dialog', [openZepbound, press('Delete prescription')]),
+  defineState('prescriptions-appeal-dialog', [
+    openZepbound,
+    press('15 mg', 'radio'),
+    press('Save'),
+  ]),
   defineState('plans-empty', [openPlans], 'empty'),
   defineState('plans-typical', [openPlans]),
   defineState('plans-crowded', [openPlans], 'large'),
@@ -78,6 +83,11 @@ export const prescriptionStates: ScreenState[] = [
   defineState('plans-no-default-window-dialog', [
     openPlanEditor,
     savePlanType(/^Medicaid, straight/),
+  ]),
+  defineState('plans-appeal-dialog', [
+    openPlanEditor,
+    fill('Insurer', 'Summit Mutual'),
+    press('Save'),
   ]),
   defineState('plans-delete-dialog', [openPlanEditor, press('Delete plan')]),
 ];

@@ -43,6 +43,7 @@ export const wizardStates: ScreenState[] = [
   ),
   createFreshState('member', answerUntil('member')),
   createFreshState('notice', answerUntil('notice')),
+  createFreshState('outside-office', answerUntil('outsideOffice', { level: 'external_review' })),
   createFreshState('level', answerUntil('level')),
   createFreshState('reason', answerUntil('reason'), press(/^Try another drug first/, 'radio')),
   createFreshState('reason-invalid', answerUntil('reason'), press('Continue')),

@@ -62,6 +62,7 @@ export const initialSchema: string[] = [
     appealWindowDays INTEGER NOT NULL,
     deadline TEXT NOT NULL,
     snoozedUntil TEXT,
+    benefitsFollowUpId TEXT,
     status TEXT NOT NULL,
     level TEXT NOT NULL,
     submittedAt TEXT,
@@ -113,6 +114,7 @@ export const initialSchema: string[] = [
   `CREATE TABLE letterDrafts (
     id TEXT PRIMARY KEY NOT NULL,
     appealId TEXT NOT NULL UNIQUE REFERENCES appeals (id),
+    level TEXT NOT NULL,
     inputHash TEXT NOT NULL,
     isEdited INTEGER NOT NULL,
     body TEXT NOT NULL

@@ -3,6 +3,7 @@ import type { Answers } from '../../appeals/answers';
 import type { Appeal, AppealLevel } from '../../appeals/appeal';
 import { formatPrescriptionLabel } from '../../prescriptions/prescriptionLabel';
 import { getLetterLevel, isOutsideReview } from '../letterLevel';
+import { getRecipient } from '../recipient';
 import { buildEnclosureList } from './enclosureList';
 import { buildOpeningParagraph } from './openingParagraph';
 import { buildReasonSection } from './reasonSection';
@@ -37,16 +38,12 @@ const levelWordings: Record<AppealLevel, { office: string; subject: string; read
 const SIGNATURE_LINE = 'Signature: ____________________';
 
 const buildRecipientBlock = (appeal: Appeal, level: AppealLevel): string => {
-  const { insurer, appealsAddress, appealsFax } = appeal.planSnapshot;
+  const { address, fax } = getRecipient(appeal);
   const { office } = levelWordings[level];
-  // After an escalation, the stored address is the one that the earlier appeal went to.
-  if (isOutsideReview(level) && appeal.escalation) {
-    return office;
-  }
   return joinLines(
-    isOutsideReview(level) ? office : `${insurer}, ${office}`,
-    appealsAddress,
-    formatField('Fax', appealsFax),
+    isOutsideReview(level) ? office : `${appeal.planSnapshot.insurer}, ${office}`,
+    address,
+    formatField('Fax', fax),
   );
 };
 

@@ -1,5 +1,6 @@
 import { formatDate } from '../../../shared/calendarDate';
 import type { Appeal, AppealLevel } from '../../appeals/appeal';
+import { isMedicaid } from '../../plans/plan';
 import { getLetterLevel, hasEarlierAppeal } from '../letterLevel';
 import { capitalizeText, endSentence, joinSentences } from './textFormatting';
 import type { Voice } from './voice';
@@ -7,12 +8,11 @@ import type { Voice } from './voice';
 type Escalation = NonNullable<Appeal['escalation']>;
 
 const describeRequest = (level: AppealLevel, appeal: Appeal, { my }: Voice): string => {
-  const isMedicaid = appeal.planSnapshot.planType.startsWith('medicaid');
   const requests: Record<AppealLevel, string> = {
     first_appeal: '',
     second_appeal: `This is ${my} second appeal.`,
     external_review: 'I am asking for an external review.',
-    hearing: `I am asking for a ${isMedicaid ? 'state fair hearing' : 'hearing'}.`,
+    hearing: `I am asking for a ${isMedicaid(appeal.planSnapshot.planType) ? 'state fair hearing' : 'hearing'}.`,
   };
   return requests[level];
 };

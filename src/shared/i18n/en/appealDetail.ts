@@ -46,6 +46,12 @@ export const appealDetail = {
       message: 'Read it, change anything you like, then save or export it.',
       action: 'Build the letter',
     },
+    updateLetter: {
+      title: 'Next: update your letter',
+      message:
+        'Your saved letter is older than your answers. If you already sent it, use Change status.',
+      action: 'Update the letter',
+    },
     confirmLetter: {
       title: 'Next: check your letter',
       message: 'When it says what you want, mark it ready to send.',

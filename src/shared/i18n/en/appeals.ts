@@ -2,6 +2,14 @@ import { appealDetail } from './appealDetail';
 import { appealForms } from './appealForms';
 
 export const appeals = {
+  snapshotDialog: {
+    title_one: 'Also change this on your appeal?',
+    title_other: 'Also change this on your appeals?',
+    confirm_one: 'Change both',
+    confirm_other: 'Change all',
+    keep_one: 'Save and keep my appeal as is',
+    keep_other: 'Save and keep my appeals as is',
+  },
   statuses: {
     draft: 'Draft',
     ready: 'Ready to send',

@@ -88,8 +88,11 @@ export const letters = {
   outsideReview: {
     title: 'Check where to send it',
     message: 'This step may go to a different office. Use the address on your latest notice.',
+    action: 'Add it to my answers',
   },
   missing: {
+    unseenMessage:
+      'A few questions are left. Some may be filled in from your last appeal, so check that they are still true.',
     title: 'Your letter needs a little more',
     message: 'It can be written once these are filled in:\n\n{{answers}}',
     action: 'Finish my answers',

@@ -48,6 +48,10 @@ export const plans = {
     message:
       'Your prescriptions and payments stay, with no plan. Appeals keep the plan details they have now.',
   },
+  snapshotMessage_one:
+    'Your open appeal names {{plan}}. Change it to fix a mistake. Keep it if that is the coverage that was denied.',
+  snapshotMessage_other:
+    'Your {{count}} open appeals name {{plan}}. Change them to fix a mistake. Keep them if that is the coverage that was denied.',
   windows: {
     title_one: 'Update your appeal deadline?',
     title_other: 'Update your appeal deadlines?',
@@ -63,9 +67,9 @@ export const plans = {
     noDefaultTitle_one: 'Check your appeal deadline',
     noDefaultTitle_other: 'Check your appeal deadlines',
     noDefault_one:
-      'Each state sets its own time to appeal, so the deadline of your unsent appeal stays as it is. Compare it with your denial notice.',
+      'This kind of plan has no standard time for this appeal, so the deadline of your unsent appeal stays as it is. Compare it with your denial notice.',
     noDefault_other:
-      'Each state sets its own time to appeal, so the deadlines of your {{count}} unsent appeals stay as they are. Compare them with your denial notices.',
+      'This kind of plan has no standard time for these appeals, so the deadlines of your {{count}} unsent appeals stay as they are. Compare them with your denial notices.',
   },
   phone: { call: 'Call the plan', note: 'Phone', failed: 'This device could not start the call.' },
   types: {

@@ -1,6 +1,10 @@
 export const prescriptions = {
   add: 'Add a prescription',
   saved: 'Prescription saved',
+  snapshotMessage_one:
+    'Your unsent appeal is for {{drug}}. Change it to fix a mistake. Keep it if that is what was denied.',
+  snapshotMessage_other:
+    'Your {{count}} unsent appeals are for {{drug}}. Change them to fix a mistake. Keep them if that is what was denied.',
   deleted: 'Prescription deleted',
   active: 'Active',
   ended: 'Ended',
