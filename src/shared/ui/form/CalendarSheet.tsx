@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useWindowDimensions } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 import { type CalendarDate, toCalendarDate, toLocalInstant } from '../../calendarDate';
 import { radius, size, typography } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useTheme';
+import { useColors } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { Sheet } from '../overlay/Sheet';
 
@@ -43,7 +44,19 @@ export const CalendarSheet = ({
   </Sheet>
 );
 
-const usePickerStyles = createThemedStyles(colors => {
+// Larger text overlaps the arrows and the neighboring days. The date can also be typed.
+const MAX_FONT_SCALE = 1.2;
+
+const usePickerStyles = () => {
+  const colors = useColors();
+  // The library's labels take no `maxFontSizeMultiplier`, so their size offsets the excess scale.
+  const sizeFactor = Math.min(MAX_FONT_SCALE / useWindowDimensions().fontScale, 1);
+  const buildLabelStyle = (variant: keyof typeof typography, color: string) => ({
+    ...typography[variant],
+    fontSize: typography[variant].fontSize * sizeFactor,
+    lineHeight: typography[variant].lineHeight * sizeFactor,
+    color,
+  });
   const target = {
     minHeight: size.touchTarget,
     minWidth: size.touchTarget,
@@ -51,8 +64,8 @@ const usePickerStyles = createThemedStyles(colors => {
     justifyContent: 'center',
   } as const;
   const cell = { borderRadius: radius.tile };
-  const label = { ...typography.body, color: colors.text };
-  const selectorLabel = { ...typography.value, color: colors.text };
+  const label = buildLabelStyle('body', colors.text);
+  const selectorLabel = buildLabelStyle('value', colors.text);
   const selectedCell = { backgroundColor: colors.accentFill };
   const selectedLabel = { color: colors.onFill };
   return {
@@ -62,7 +75,7 @@ const usePickerStyles = createThemedStyles(colors => {
     year_selector: target,
     month_selector_label: selectorLabel,
     year_selector_label: selectorLabel,
-    weekday_label: { ...typography.caption, color: colors.neutral },
+    weekday_label: buildLabelStyle('caption', colors.neutral),
     day: cell,
     month: cell,
     year: cell,
@@ -78,4 +91,4 @@ const usePickerStyles = createThemedStyles(colors => {
     selected_month_label: selectedLabel,
     selected_year_label: selectedLabel,
   };
-});
+};
