@@ -14,10 +14,11 @@ const SHAPE_PATHS = [
   'M14 5Q24 -5 34 5L43 14Q53 24 43 34L34 43Q24 53 14 43L5 34Q-5 24 5 14Z',
 ];
 
+// The multiplier and seed give the five best-known brands five different hues.
 const hashName = (name: string): number =>
   [...name.toLowerCase()].reduce(
-    (hash, character) => (hash * 31 + character.charCodeAt(0)) % 9973,
-    7,
+    (hash, character) => (hash * 159 + character.charCodeAt(0)) % 9973,
+    190,
   );
 
 type DrugTileProps = { drugName: string };
