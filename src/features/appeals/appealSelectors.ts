@@ -44,7 +44,7 @@ export const selectRequiredAppeal = (state: RootState, appealId: string): Appeal
 export const selectAppealPrescription = (state: RootState, { prescriptionId }: Appeal) =>
   prescriptionId === null ? undefined : selectPrescriptionsById(state).get(prescriptionId);
 
-export const selectHasUnfinishedWizard = (state: RootState): boolean =>
+export const selectHasWizardWithoutAppeal = (state: RootState): boolean =>
   state.records.wizardDrafts.some(({ appealId }) => appealId === null);
 
 const createChildRowSelector = <Row extends { appealId: string | null }>(

@@ -10,7 +10,7 @@ import {
 } from '../../features/appeals/appeal';
 import { getStatusLabel } from '../../features/appeals/appealLabels';
 import {
-  selectHasUnfinishedWizard,
+  selectHasWizardWithoutAppeal,
   selectSortedAppeals,
 } from '../../features/appeals/appealSelectors';
 import { useAppSelector } from '../../features/store/hooks';
@@ -57,7 +57,7 @@ export const AppealsScreen = () => {
   const navigation = useNavigation();
   const appeals = useAppSelector(selectSortedAppeals);
   const today = useAppSelector(selectToday);
-  const hasUnfinishedWizard = useAppSelector(selectHasUnfinishedWizard);
+  const hasUnfinishedWizard = useAppSelector(selectHasWizardWithoutAppeal);
   const [filter, setFilter] = useState<StatusFilter>('all');
   const sections = useMemo(() => buildSections(appeals, filter), [appeals, filter]);
 

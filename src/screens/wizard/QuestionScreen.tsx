@@ -59,7 +59,9 @@ const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
     await dispatch(confirmQuestion(session.openedDraft, questionId));
     if (navigation.isFocused()) {
       Keyboard.dismiss();
-      navigation.setParams({ isResumed: false });
+      if (isResumed) {
+        navigation.setParams({ isResumed: false });
+      }
       openNextScreen();
     }
   };

@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { isDraftStarted } from '../../features/wizard/wizardDraft';
 import { t } from '../../shared/i18n/translate';
 import { useIsLargeText } from '../../shared/theme/useTheme';
@@ -9,7 +10,7 @@ import { TextButton } from '../../shared/ui/TextButton';
 import { useAsyncAction } from '../../shared/ui/useAsyncAction';
 import { useWizardSession } from './wizardSession';
 
-export const WizardHeader = () => {
+export const WizardHeader = memo(() => {
   const { isReviewOnly, rootNavigation, saveAnswers, readContext } = useWizardSession();
   const showToast = useToast();
   const isLargeText = useIsLargeText();
@@ -39,4 +40,4 @@ export const WizardHeader = () => {
       }
     />
   );
-};
+});

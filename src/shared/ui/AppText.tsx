@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { Tone } from '../theme/colors';
@@ -14,24 +15,20 @@ type AppTextProps = TextProps & {
   isCentered?: boolean;
 };
 
-export const AppText = ({
-  variant = 'body',
-  color = 'text',
-  isCentered,
-  style,
-  ...textProps
-}: AppTextProps) => {
-  const colors = useColors();
-  return (
-    <Text
-      maxFontSizeMultiplier={2}
-      {...textProps}
-      style={[
-        typography[variant],
-        { color: colors[color] },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
-    />
-  );
-};
+export const AppText = memo(
+  ({ variant = 'body', color = 'text', isCentered, style, ...textProps }: AppTextProps) => {
+    const colors = useColors();
+    return (
+      <Text
+        maxFontSizeMultiplier={2}
+        {...textProps}
+        style={[
+          typography[variant],
+          { color: colors[color] },
+          isCentered && { textAlign: 'center' },
+          style,
+        ]}
+      />
+    );
+  },
+);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type CalendarDate, formatDate } from '../calendarDate';
 import type { Tone } from '../theme/colors';
@@ -7,7 +8,7 @@ import { AppText } from './AppText';
 
 type DateTileProps = { date: CalendarDate; tone?: Tone };
 
-export const DateTile = ({ date, tone = 'accent' }: DateTileProps) => (
+export const DateTile = memo(({ date, tone = 'accent' }: DateTileProps) => (
   <View
     role="img"
     aria-label={formatDate(date, 'long')}
@@ -20,7 +21,7 @@ export const DateTile = ({ date, tone = 'accent' }: DateTileProps) => (
       {formatDate(date, 'day')}
     </AppText>
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   tile: {

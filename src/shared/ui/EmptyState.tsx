@@ -6,7 +6,8 @@ import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 
 type EmptyStateProps = {
-  illustration: IllustrationName;
+  /** Omit where the actions would not fit beneath it. */
+  illustration?: IllustrationName;
   title: string;
   message: string;
   /** The first action is the primary button. */
@@ -15,7 +16,7 @@ type EmptyStateProps = {
 
 export const EmptyState = ({ illustration, title, message, actions }: EmptyStateProps) => (
   <View style={styles.container}>
-    <Illustration name={illustration} />
+    {illustration && <Illustration name={illustration} />}
     <AppText role="heading" variant="title" isCentered>
       {title}
     </AppText>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { radius, size, spacing } from '../theme/metrics';
@@ -14,28 +15,25 @@ type MetricCapsuleProps = {
 };
 
 /** A labelled figure. Pair two inside an `EqualRow`. */
-export const MetricCapsule = ({
-  label,
-  value,
-  fraction = 0,
-  tone = 'accent',
-}: MetricCapsuleProps) => {
-  const styles = useStyles();
-  const backgroundColor = useColors().tints[tone];
-  return (
-    <View style={styles.capsule}>
-      <View style={[styles.fill, { width: toPercentage(fraction), backgroundColor }]} />
-      <View style={styles.content}>
-        <AppText variant="caption" color="neutral">
-          {label}
-        </AppText>
-        <AppText variant="value" color={tone}>
-          {value}
-        </AppText>
+export const MetricCapsule = memo(
+  ({ label, value, fraction = 0, tone = 'accent' }: MetricCapsuleProps) => {
+    const styles = useStyles();
+    const backgroundColor = useColors().tints[tone];
+    return (
+      <View style={styles.capsule}>
+        <View style={[styles.fill, { width: toPercentage(fraction), backgroundColor }]} />
+        <View style={styles.content}>
+          <AppText variant="caption" color="neutral">
+            {label}
+          </AppText>
+          <AppText variant="value" color={tone}>
+            {value}
+          </AppText>
+        </View>
       </View>
-    </View>
-  );
-};
+    );
+  },
+);
 
 const useStyles = createThemedStyles(colors => ({
   capsule: {

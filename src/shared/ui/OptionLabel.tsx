@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 
 type OptionLabelProps = { label: string; description?: string };
 
-export const OptionLabel = ({ label, description }: OptionLabelProps) => (
+export const OptionLabel = memo(({ label, description }: OptionLabelProps) => (
   <View style={styles.text}>
     <AppText variant="rowTitle">{label}</AppText>
     {!!description && (
@@ -12,6 +13,6 @@ export const OptionLabel = ({ label, description }: OptionLabelProps) => (
       </AppText>
     )}
   </View>
-);
+));
 
 const styles = StyleSheet.create({ text: { flex: 1 } });

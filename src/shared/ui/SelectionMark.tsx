@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { radius, size } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useTheme';
@@ -6,14 +7,14 @@ import { Icon } from './Icon';
 
 type SelectionMarkProps = { shape: 'radio' | 'checkbox'; isChecked: boolean };
 
-export const SelectionMark = ({ shape, isChecked }: SelectionMarkProps) => {
+export const SelectionMark = memo(({ shape, isChecked }: SelectionMarkProps) => {
   const styles = useStyles();
   return (
     <View style={[styles.mark, styles[shape], isChecked && styles.checked]}>
       {isChecked && <Icon icon={Check} color="onFill" size={16} />}
     </View>
   );
-};
+});
 
 const useStyles = createThemedStyles(colors => ({
   mark: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { radius, spacing } from '../theme/metrics';
@@ -6,13 +7,13 @@ import { AppText } from './AppText';
 
 type StatusChipProps = { label: string; tone: Tone };
 
-export const StatusChip = ({ label, tone }: StatusChipProps) => (
+export const StatusChip = memo(({ label, tone }: StatusChipProps) => (
   <View style={[styles.chip, { backgroundColor: useColors().tints[tone] }]}>
     <AppText variant="chip" color={tone}>
       {label}
     </AppText>
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   chip: {

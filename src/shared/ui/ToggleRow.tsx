@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { radius, spacing } from '../theme/metrics';
@@ -16,7 +17,7 @@ export type ToggleRowProps = {
 };
 
 /** A switch or checkbox whose whole row is the touch target. */
-export const ToggleRow = ({ role, label, description, value, onChange }: ToggleRowProps) => {
+export const ToggleRow = memo(({ role, label, description, value, onChange }: ToggleRowProps) => {
   const styles = useStyles();
   const transitionDuration = useMotionDuration('short');
   return (
@@ -39,7 +40,7 @@ export const ToggleRow = ({ role, label, description, value, onChange }: ToggleR
       )}
     </Touchable>
   );
-};
+});
 
 const useStyles = createThemedStyles(colors => ({
   row: {

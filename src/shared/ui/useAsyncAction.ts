@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { t } from '../i18n/translate';
 import { StorageFullError } from '../services/files';
 import { useToast } from './overlay/ToastProvider';
@@ -21,7 +21,8 @@ export const useAsyncAction = <Arguments extends unknown[]>(
       return;
     }
     isPendingRef.current = true;
-    setIsPending(true);
+    // Most actions finish within a frame, so the pending state must not delay them with a render.
+    startTransition(() => setIsPending(true));
     try {
       await action(...actionArguments);
     } catch (error) {

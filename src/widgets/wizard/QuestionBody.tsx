@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ComponentType } from 'react';
 import { getFollowOnQuestions } from '../../features/letters/followOnQuestions';
 import type { QuestionId } from '../../features/wizard/questions';
@@ -68,7 +69,7 @@ const FollowOnBody = ({ questionId, context }: FollowOnBodyProps) => {
 type QuestionBodyProps = QuestionProps & { questionId: QuestionId };
 
 /** The heading and the controls of one question. */
-export const QuestionBody = ({ questionId, ...questionProps }: QuestionBodyProps) => {
+export const QuestionBody = memo(({ questionId, ...questionProps }: QuestionBodyProps) => {
   if (questionId === 'firstFollowOn' || questionId === 'secondFollowOn') {
     return <FollowOnBody questionId={questionId} {...questionProps} />;
   }
@@ -82,4 +83,4 @@ export const QuestionBody = ({ questionId, ...questionProps }: QuestionBodyProps
       <Fields {...questionProps} />
     </>
   );
-};
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Step, STEP_COUNT } from '../../features/wizard/questions';
 import { t } from '../../shared/i18n/translate';
@@ -7,7 +8,7 @@ import { ProgressBar } from '../../shared/ui/ProgressBar';
 
 type StepProgressProps = { step: Step; fraction: number };
 
-export const StepProgress = ({ step, fraction }: StepProgressProps) => {
+export const StepProgress = memo(({ step, fraction }: StepProgressProps) => {
   const name = t(`wizard.steps.step${step}`);
   const label = t('wizard.progress', { step, stepCount: STEP_COUNT, name });
   return (
@@ -18,7 +19,7 @@ export const StepProgress = ({ step, fraction }: StepProgressProps) => {
       </AppText>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   container: { gap: 6, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },

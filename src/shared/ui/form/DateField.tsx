@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { type CalendarDate, MAX_RECORD_DATE, MIN_RECORD_DATE } from '../../calendarDate';
 import { formatDateInput, getDateInputPattern, parseDateInput } from '../../dateInput';
 import { t } from '../../i18n/translate';
@@ -18,45 +18,47 @@ export type DateFieldProps = TextFieldProps & {
 };
 
 /** A date that can be typed or picked. `value` is the text; `createDateField` parses it. */
-export const DateField = ({
-  locale,
-  minDate = MIN_RECORD_DATE,
-  maxDate = MAX_RECORD_DATE,
-  ...fieldProps
-}: DateFieldProps) => {
-  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const { label, value, onChangeText } = fieldProps;
-  const parsedValue = parseDateInput(value, locale);
-  const isInRange =
-    'date' in parsedValue && parsedValue.date >= minDate && parsedValue.date <= maxDate;
-  return (
-    <>
-      <TextField
-        {...inputPresets.date}
-        placeholder={getDateInputPattern(locale).toUpperCase()}
-        {...fieldProps}
-        trailing={
-          <IconButton
-            icon={CalendarDays}
-            color="accent"
-            label={t('common.openCalendar', { label })}
-            onPress={() => setIsCalendarOpen(true)}
-          />
-        }
-      />
-      {isCalendarOpen && (
-        <CalendarSheet
-          title={label}
-          date={isInRange ? parsedValue.date : null}
-          minDate={minDate}
-          maxDate={maxDate}
-          onSelect={date => {
-            onChangeText(formatDateInput(date, locale));
-            setIsCalendarOpen(false);
-          }}
-          onClose={() => setIsCalendarOpen(false)}
+export const DateField = memo(
+  ({
+    locale,
+    minDate = MIN_RECORD_DATE,
+    maxDate = MAX_RECORD_DATE,
+    ...fieldProps
+  }: DateFieldProps) => {
+    const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+    const { label, value, onChangeText } = fieldProps;
+    const parsedValue = parseDateInput(value, locale);
+    const isInRange =
+      'date' in parsedValue && parsedValue.date >= minDate && parsedValue.date <= maxDate;
+    return (
+      <>
+        <TextField
+          {...inputPresets.date}
+          placeholder={getDateInputPattern(locale).toUpperCase()}
+          {...fieldProps}
+          trailing={
+            <IconButton
+              icon={CalendarDays}
+              color="accent"
+              label={t('common.openCalendar', { label })}
+              onPress={() => setIsCalendarOpen(true)}
+            />
+          }
         />
-      )}
-    </>
-  );
-};
+        {isCalendarOpen && (
+          <CalendarSheet
+            title={label}
+            date={isInRange ? parsedValue.date : null}
+            minDate={minDate}
+            maxDate={maxDate}
+            onSelect={date => {
+              onChangeText(formatDateInput(date, locale));
+              setIsCalendarOpen(false);
+            }}
+            onClose={() => setIsCalendarOpen(false)}
+          />
+        )}
+      </>
+    );
+  },
+);

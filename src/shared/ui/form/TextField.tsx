@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { memo, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { size, spacing } from '../../theme/metrics';
@@ -23,60 +23,64 @@ const nextFieldProps: TextInputProps = {
 // The surrounding ScrollBody scrolls, so a multiline input grows instead of scrolling itself.
 const multilineProps: TextInputProps = { scrollEnabled: false, textAlignVertical: 'top' };
 
-export const TextField = ({
-  ref,
-  label,
-  hint,
-  error,
-  isOptional,
-  trailing,
-  isLastField,
-  onFocus,
-  onBlur,
-  ...inputProps
-}: TextFieldProps) => {
-  const boxStyles = useFieldBoxStyles();
-  const colors = useColors();
-  const [isFocused, setIsFocused] = useState(false);
-  const singleLineProps: TextInputProps = isLastField ? { returnKeyType: 'done' } : nextFieldProps;
-  const inputRef = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+export const TextField = memo(
+  ({
+    ref,
+    label,
+    hint,
+    error,
+    isOptional,
+    trailing,
+    isLastField,
+    onFocus,
+    onBlur,
+    ...inputProps
+  }: TextFieldProps) => {
+    const boxStyles = useFieldBoxStyles();
+    const colors = useColors();
+    const [isFocused, setIsFocused] = useState(false);
+    const singleLineProps: TextInputProps = isLastField
+      ? { returnKeyType: 'done' }
+      : nextFieldProps;
+    const inputRef = useRef<TextInput>(null);
+    useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
-  // iOS applies `selectTextOnFocus` only to `focus()`, not to a tap or the Next key.
-  const applySelectTextOnFocus = () => {
-    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus && inputProps.value) {
-      inputRef.current?.setSelection(0, inputProps.value.length);
-    }
-  };
+    // iOS applies `selectTextOnFocus` only to `focus()`, not to a tap or the Next key.
+    const applySelectTextOnFocus = () => {
+      if (Platform.OS === 'ios' && inputProps.selectTextOnFocus && inputProps.value) {
+        inputRef.current?.setSelection(0, inputProps.value.length);
+      }
+    };
 
-  return (
-    <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional} isLabelOnControl>
-      <View style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
-        <TextInput
-          ref={inputRef}
-          aria-label={label}
-          accessibilityHint={getSpokenHint({ hint, error, isOptional })}
-          autoComplete="off"
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.neutral}
-          {...(inputProps.multiline ? multilineProps : singleLineProps)}
-          {...inputProps}
-          onFocus={event => {
-            setIsFocused(true);
-            applySelectTextOnFocus();
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
-        />
-        {trailing}
-      </View>
-    </FieldFrame>
-  );
-};
+    return (
+      <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional} isLabelOnControl>
+        <View style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
+          <TextInput
+            ref={inputRef}
+            aria-label={label}
+            accessibilityHint={getSpokenHint({ hint, error, isOptional })}
+            autoComplete="off"
+            maxFontSizeMultiplier={2}
+            placeholderTextColor={colors.neutral}
+            {...(inputProps.multiline ? multilineProps : singleLineProps)}
+            {...inputProps}
+            onFocus={event => {
+              setIsFocused(true);
+              applySelectTextOnFocus();
+              onFocus?.(event);
+            }}
+            onBlur={event => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          />
+          {trailing}
+        </View>
+      </FieldFrame>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   input: {

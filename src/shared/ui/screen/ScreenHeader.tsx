@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/translate';
@@ -10,7 +11,7 @@ import { IconButton } from '../IconButton';
 type ScreenHeaderProps = { title: string; trailing?: ReactNode };
 
 /** The navigation bar of a stack route. */
-export const ScreenHeader = ({ title, trailing }: ScreenHeaderProps) => {
+export const ScreenHeader = memo(({ title, trailing }: ScreenHeaderProps) => {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -27,7 +28,7 @@ export const ScreenHeader = ({ title, trailing }: ScreenHeaderProps) => {
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   header: {

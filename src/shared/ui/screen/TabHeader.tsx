@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
@@ -5,14 +6,14 @@ import { SettingsButton } from './SettingsButton';
 
 type TabHeaderProps = { title: string };
 
-export const TabHeader = ({ title }: TabHeaderProps) => (
+export const TabHeader = memo(({ title }: TabHeaderProps) => (
   <View style={styles.header}>
     <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
       {title}
     </AppText>
     <SettingsButton />
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   header: {
