@@ -26,6 +26,7 @@ import { formatDateInput } from '../../shared/dateInput';
 import { t } from '../../shared/i18n/translate';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';
+import { Deferred } from '../../shared/ui/Deferred';
 import { FormTextField } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import { useFormScreen } from '../../shared/ui/form/useFormScreen';
@@ -119,20 +120,22 @@ export const PrescriptionEditorScreen = ({
         isOptional
       />
       <DateRangeFields form={form} locale={locale} />
-      <InsuranceFields
-        control={control}
-        plans={plans}
-        linkablePaymentCount={linkablePaymentCount}
-        locale={locale}
-        onAddPlan={() => navigation.navigate('PlanEditor', { isForPrescription: true })}
-      />
-      {prescription && (
-        <Button
-          label={t('prescriptions.delete.action')}
-          variant="destructiveText"
-          onPress={() => confirmDeletion(prescription)}
+      <Deferred>
+        <InsuranceFields
+          control={control}
+          plans={plans}
+          linkablePaymentCount={linkablePaymentCount}
+          locale={locale}
+          onAddPlan={() => navigation.navigate('PlanEditor', { isForPrescription: true })}
         />
-      )}
+        {prescription && (
+          <Button
+            label={t('prescriptions.delete.action')}
+            variant="destructiveText"
+            onPress={() => confirmDeletion(prescription)}
+          />
+        )}
+      </Deferred>
     </FormScreen>
   );
 };

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MonthSpending } from '../../features/payments/monthlySpending';
@@ -33,28 +33,36 @@ export const MonthBars = ({ months, selectedMonth }: MonthBarsProps) => {
   }));
 
   return (
-    <BarChart
-      data={bars}
-      maxValue={1}
-      width={chartWidth}
-      height={BAR_AREA_HEIGHT}
-      barWidth={chartWidth / months.length - BAR_GAP}
-      barStyle={{ borderRadius: BAR_RADIUS }}
-      barInnerComponent={(_bar, index) =>
-        index === selectedIndex && (
-          <GradientFill stops={colors.gradients.progress} direction="down" />
-        )
-      }
-      spacing={BAR_GAP}
-      initialSpacing={BAR_GAP / 2}
-      endSpacing={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      yAxisExtraHeight={0}
-      xAxisThickness={0}
-      hideAxesAndRules
-      disablePress
-      disableScroll
-    />
+    <View style={styles.chart}>
+      <BarChart
+        data={bars}
+        maxValue={1}
+        width={chartWidth}
+        height={BAR_AREA_HEIGHT}
+        barWidth={chartWidth / months.length - BAR_GAP}
+        barStyle={{ borderRadius: BAR_RADIUS }}
+        barInnerComponent={(_bar, index) =>
+          index === selectedIndex && (
+            <GradientFill stops={colors.gradients.progress} direction="down" />
+          )
+        }
+        spacing={BAR_GAP}
+        initialSpacing={0}
+        endSpacing={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        yAxisExtraHeight={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        disablePress
+        disableScroll
+      />
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // Centers each bar over its label. The library sets `initialSpacing` as padding on both an
+  // absolute view and its parent, so its offset depends on the layout engine.
+  chart: { marginLeft: BAR_GAP / 2 },
+});

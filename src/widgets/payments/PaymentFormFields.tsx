@@ -10,6 +10,7 @@ import { type Currency, formatAmountInput } from '../../shared/money';
 import { joinDetails } from '../../shared/text';
 import { spacing } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
+import { Deferred } from '../../shared/ui/Deferred';
 import { FormChoiceField, FormTextField, FormToggleRow } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import type { Option } from '../../shared/ui/option';
@@ -80,29 +81,31 @@ export const PaymentFormFields = ({
       role="switch"
       label={t('payments.editor.savingsCardUsed')}
     />
-    <FormTextField
-      control={control}
-      name="strength"
-      label={t('payments.editor.strength')}
-      isOptional
-      {...inputPresets.literal}
-    />
-    {plans.length > 0 && (
-      <FormChoiceField
+    <Deferred>
+      <FormTextField
         control={control}
-        name="planId"
-        label={t('payments.editor.plan')}
-        presentation="sheet"
-        options={buildPlanOptions(plans)}
+        name="strength"
+        label={t('payments.editor.strength')}
+        isOptional
+        {...inputPresets.literal}
       />
-    )}
-    <FormTextField
-      control={control}
-      name="note"
-      label={t('payments.editor.note')}
-      isOptional
-      {...inputPresets.paragraph}
-    />
+      {plans.length > 0 && (
+        <FormChoiceField
+          control={control}
+          name="planId"
+          label={t('payments.editor.plan')}
+          presentation="sheet"
+          options={buildPlanOptions(plans)}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('payments.editor.note')}
+        isOptional
+        {...inputPresets.paragraph}
+      />
+    </Deferred>
   </>
 );
 

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
+import { allocatePercentages } from '../../features/payments/percentages';
 import type { YearSpending } from '../../features/payments/prescriptionSpending';
 import { formatPrescriptionLabel } from '../../features/prescriptions/prescriptionLabel';
 import type { MoneyFormatter } from '../../features/store/selectors';
@@ -41,6 +42,7 @@ export const PrescriptionChartCard = memo(({ spending, money }: PrescriptionChar
   const isLargeText = useIsLargeText();
   const { year, totalCents } = spending;
   const slices = buildSlices(spending, colors);
+  const percentages = allocatePercentages(slices.map(({ value }) => value));
   // The library divides by the sum of the values, so a total of 0 draws a plain ring instead.
   const arcs =
     totalCents > 0 ? slices.filter(({ value }) => value > 0) : [{ value: 1, color: colors.track }];
@@ -69,16 +71,16 @@ export const PrescriptionChartCard = memo(({ spending, money }: PrescriptionChar
           />
         </View>
         <View style={styles.legend}>
-          {slices.map(({ key, label, value, color }) => (
+          {slices.map(({ key, label, value, color }, index) => (
             <View key={key} accessible style={styles.legendRow}>
               <View style={[styles.swatch, { backgroundColor: color }]} />
               <AppText variant="caption" numberOfLines={2} style={styles.legendLabel}>
                 {label}
               </AppText>
               <AppText variant="chip" color="neutral">
-                {t('payments.shareChart.percent', {
-                  percent: totalCents > 0 ? Math.round((value * 100) / totalCents) : 0,
-                })}
+                {value > 0 && percentages[index] === 0
+                  ? t('payments.shareChart.belowOnePercent')
+                  : t('payments.shareChart.percent', { percent: percentages[index] })}
               </AppText>
             </View>
           ))}

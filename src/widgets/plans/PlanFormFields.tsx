@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 import type { PlanFields, PlanFormValues } from '../../features/plans/planForm';
 import { PLAN_TYPE_OPTIONS } from '../../features/plans/planTypeOptions';
 import { t } from '../../shared/i18n/translate';
+import { Deferred } from '../../shared/ui/Deferred';
 import { FormChoiceField, FormDateField, FormTextField } from '../../shared/ui/form/formFields';
 import { FormSection } from '../../shared/ui/form/FormSection';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
@@ -57,55 +58,57 @@ export const PlanFormFields = ({ control, locale }: PlanFormFieldsProps) => {
           {...inputPresets.phone}
         />
       </FormSection>
-      <FormSection title={t('plans.editor.appealsSection')}>
-        <FormTextField
-          {...optionalProps}
-          name="appealsAddress"
-          label={t('plans.editor.appealsAddress')}
-          hint={t('plans.editor.appealsAddressHint')}
-          {...inputPresets.address}
-        />
-        <FormTextField
-          {...optionalProps}
-          name="appealsFax"
-          label={t('plans.editor.appealsFax')}
-          {...inputPresets.phone}
-        />
-      </FormSection>
-      <FormSection title={t('plans.editor.costsSection')}>
-        <FormDateField
-          control={control}
-          name="planYearStart"
-          label={t('plans.editor.planYearStart')}
-          hint={t('plans.editor.planYearStartHint')}
-          locale={locale}
-        />
-        <FormTextField
-          {...optionalProps}
-          name="deductibleCents"
-          label={t('plans.year.deductible')}
-          {...inputPresets.amount}
-        />
-        <FormTextField
-          {...optionalProps}
-          name="oopMaxCents"
-          label={t('plans.year.oopMax')}
-          {...inputPresets.amount}
-        />
-        <FormTextField
-          {...optionalProps}
-          name="formularyTier"
-          label={t('plans.editor.formularyTier')}
-          hint={t('plans.editor.formularyTierHint')}
-          autoCorrect={false}
-        />
-        <FormTextField
-          {...optionalProps}
-          name="notes"
-          label={t('plans.editor.notes')}
-          {...inputPresets.paragraph}
-        />
-      </FormSection>
+      <Deferred>
+        <FormSection title={t('plans.editor.appealsSection')}>
+          <FormTextField
+            {...optionalProps}
+            name="appealsAddress"
+            label={t('plans.editor.appealsAddress')}
+            hint={t('plans.editor.appealsAddressHint')}
+            {...inputPresets.address}
+          />
+          <FormTextField
+            {...optionalProps}
+            name="appealsFax"
+            label={t('plans.editor.appealsFax')}
+            {...inputPresets.phone}
+          />
+        </FormSection>
+        <FormSection title={t('plans.editor.costsSection')}>
+          <FormDateField
+            control={control}
+            name="planYearStart"
+            label={t('plans.editor.planYearStart')}
+            hint={t('plans.editor.planYearStartHint')}
+            locale={locale}
+          />
+          <FormTextField
+            {...optionalProps}
+            name="deductibleCents"
+            label={t('plans.year.deductible')}
+            {...inputPresets.amount}
+          />
+          <FormTextField
+            {...optionalProps}
+            name="oopMaxCents"
+            label={t('plans.year.oopMax')}
+            {...inputPresets.amount}
+          />
+          <FormTextField
+            {...optionalProps}
+            name="formularyTier"
+            label={t('plans.editor.formularyTier')}
+            hint={t('plans.editor.formularyTierHint')}
+            autoCorrect={false}
+          />
+          <FormTextField
+            {...optionalProps}
+            name="notes"
+            label={t('plans.editor.notes')}
+            {...inputPresets.paragraph}
+          />
+        </FormSection>
+      </Deferred>
     </>
   );
 };

@@ -26,6 +26,7 @@ export const payments = {
     total: 'Paid in {{year}}',
     other: 'All others',
     percent: '{{percent}}%',
+    belowOnePercent: '<1%',
     summary: 'Chart of what you paid in {{year}}, by prescription.',
     listTitle: 'Prescriptions',
   },
