@@ -35,6 +35,11 @@ const buildSlices = ({ prescriptions, totalCents }: YearSpending, colors: Colors
   return slices;
 };
 
+const formatShare = (amountCents: number, percent: number): string =>
+  amountCents > 0 && percent === 0
+    ? t('payments.shareChart.belowOnePercent')
+    : t('payments.shareChart.percent', { percent });
+
 type PrescriptionChartCardProps = { spending: YearSpending; money: MoneyFormatter };
 
 export const PrescriptionChartCard = memo(({ spending, money }: PrescriptionChartCardProps) => {
@@ -78,9 +83,7 @@ export const PrescriptionChartCard = memo(({ spending, money }: PrescriptionChar
                 {label}
               </AppText>
               <AppText variant="chip" color="neutral">
-                {value > 0 && percentages[index] === 0
-                  ? t('payments.shareChart.belowOnePercent')
-                  : t('payments.shareChart.percent', { percent: percentages[index] })}
+                {formatShare(value, percentages[index] ?? 0)}
               </AppText>
             </View>
           ))}
@@ -91,8 +94,8 @@ export const PrescriptionChartCard = memo(({ spending, money }: PrescriptionChar
 });
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
-  stackedChart: { gap: spacing.lg },
+  chart: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl, marginTop: spacing.sm },
+  stackedChart: { gap: spacing.lg, marginTop: spacing.sm },
   ring: { alignSelf: 'center', pointerEvents: 'none' },
   legend: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
