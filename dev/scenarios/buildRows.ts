@@ -7,6 +7,7 @@ import { createFollowUp, type FollowUp } from '../../src/features/deadlines/foll
 import { createLetterText } from '../../src/features/letters/letterText';
 import type { LetterVersion } from '../../src/features/letters/letterVersion';
 import type { Payment } from '../../src/features/payments/payment';
+import { createPlan } from '../../src/features/plans/createPlan';
 import { createPlanSnapshot, type Plan } from '../../src/features/plans/plan';
 import type { Prescription } from '../../src/features/prescriptions/prescription';
 import type { Settings } from '../../src/features/settings/settings';
@@ -20,21 +21,8 @@ type Overrides<Row, RequiredKey extends keyof Row = never> = Partial<Row> & Pick
 const CREATED_AT = '2025-01-01T15:00:00.000Z';
 
 export const buildPlan = (overrides: Overrides<Plan> = {}): Plan => ({
-  id: createId(),
-  insurer: 'Harbor Health',
-  planType: 'employer',
-  planName: '',
+  ...createPlan({ insurer: 'Harbor Health', planType: 'employer' }, new Date(CREATED_AT)),
   memberId: 'HH 5521 0934',
-  groupNumber: null,
-  phone: '',
-  appealsAddress: '',
-  appealsFax: '',
-  formularyTier: '',
-  deductibleCents: null,
-  oopMaxCents: null,
-  planYearStart: '2025-01-01',
-  notes: '',
-  createdAt: CREATED_AT,
   ...overrides,
 });
 

@@ -40,10 +40,16 @@ const useStyles = createThemedStyles(colors => ({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   header: {
     gap: spacing.md,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.lg,
   },
-  totals: { height: 90, borderRadius: radius.card, backgroundColor: colors.glass },
+  totals: {
+    height: 84,
+    marginTop: -spacing.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.glass,
+  },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: {
     flex: 1,

@@ -13,10 +13,10 @@ import { useTitleFocus } from './useTitleFocus';
 export type SheetProps = { title: string; onClose: () => void; children: ReactNode };
 
 /** The padding of a sheet's scrolling content, which clears the home indicator. */
-export const useSheetContentStyle = () => ({
-  paddingHorizontal: spacing.md,
-  paddingBottom: spacing.lg + useSafeAreaInsets().bottom,
-});
+export const useSheetContentStyle = () => [
+  useStyles().content,
+  { paddingBottom: spacing.lg + useSafeAreaInsets().bottom },
+];
 
 /** The panel and title of a bottom sheet. `children` is its scroll view. */
 export const SheetFrame = ({ title, onClose, children }: SheetProps) => {
@@ -58,4 +58,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
+  content: { paddingHorizontal: spacing.md },
 }));
