@@ -55,6 +55,9 @@ export const Workbench = ({ initialQuery }: WorkbenchProps) => {
       <aside>
         <h1>CoverTrail preview</h1>
         <h2>Load a scenario</h2>
+        <p>
+          A scenario replaces the preview’s records. Start with Sample; Reset gives a fresh install.
+        </p>
         <div className="buttons">
           {SCENARIO_NAMES.map(name => (
             <button key={name} onClick={() => reloadFrame('scenario', name)}>
@@ -66,6 +69,11 @@ export const Workbench = ({ initialQuery }: WorkbenchProps) => {
         {renderToggle('Deny notifications', 'notifications', 'denied', 'granted')}
         {renderToggle('Text at 200%', 'fontScale', '2', '1')}
         <h2>Scheduled reminders ({reminders.length})</h2>
+        <p>
+          {reminders.length > 0
+            ? 'Click one to open it, as a tap on the notification would.'
+            : 'Add an appeal or a follow-up to schedule one.'}
+        </p>
         {reminders.map(({ id, date, title, body }) => (
           <button
             key={id}
@@ -74,7 +82,7 @@ export const Workbench = ({ initialQuery }: WorkbenchProps) => {
               frameRef.current?.contentWindow?.previewServices?.notifier.pressNotification(id)
             }
           >
-            <small>{date.toLocaleString()}</small>
+            <small>{date.toLocaleString([], { dateStyle: 'medium', timeStyle: 'short' })}</small>
             <strong>{title}</strong>
             {body}
           </button>

@@ -21,7 +21,8 @@ body {
 }
 
 /* Inter, where installed, is the closest match to the phones' system fonts. */
-#root * {
+#root *,
+.share :not(pre) {
   font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, system-ui, sans-serif;
 }
 
@@ -72,11 +73,17 @@ body {
   overflow-y: auto;
 }
 .workbench h2 {
-  margin-top: 24px;
+  margin: 24px 0 4px;
   font-size: 14px;
+}
+.workbench p {
+  margin: 0 0 12px;
+  color: #55527a;
 }
 .workbench label {
   display: flex;
+  align-items: center;
+  accent-color: #1068b5;
   gap: 8px;
   padding: 4px 0;
 }
@@ -84,6 +91,9 @@ body {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
+}
+.workbench .buttons button {
+  text-transform: capitalize;
 }
 .workbench button,
 .share button {
@@ -94,6 +104,9 @@ body {
   color: #1d1a49;
   background: #f7f6fb;
   cursor: pointer;
+}
+.workbench button:hover {
+  background: #deecfb;
 }
 .workbench .reminder {
   display: grid;
