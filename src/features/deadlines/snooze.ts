@@ -1,6 +1,8 @@
 import { addCalendarDays, type CalendarDate, MAX_RECORD_DATE } from '../../shared/calendarDate';
+import { t } from '../../shared/i18n/translate';
 import { commitChanges } from '../store/commitChanges';
 import type { FilingItem, FollowUpItem } from './deadlineItem';
+import { getDueStatus } from './dueStatus';
 import { updateFollowUp } from './followUpThunks';
 
 const SNOOZE_DAY_COUNTS = [1, 3, 7];
@@ -28,6 +30,20 @@ export const listSnoozeOptions = (item: SnoozableItem, today: CalendarDate): Sno
   const lastDate = options.at(-1)?.date ?? today;
   const isCutShort = options.length < SNOOZE_DAY_COUNTS.length && lastDate < item.date;
   return isCutShort ? [...options, { date: item.date, dayCount: null }] : options;
+};
+
+/** "3 days later" for an option that counts from a future due date, otherwise "In 3 days". */
+export const getSnoozeLabel = (
+  item: SnoozableItem,
+  { date, dayCount }: SnoozeOption,
+  today: CalendarDate,
+): string => {
+  if (dayCount === null) {
+    return t('deadlines.snooze.deadlineDay');
+  }
+  return item.kind === 'followUp' && item.date > today
+    ? t('deadlines.snooze.later', { count: dayCount })
+    : getDueStatus(date, today).label;
 };
 
 export const snoozeItem = (item: SnoozableItem, date: CalendarDate) =>

@@ -53,14 +53,14 @@ describe('completing a follow-up', () => {
 it('moves the reminder of a snoozed follow-up', async () => {
   const { notifier } = await openDeadlines();
   await pressControl('Snooze: Call the plan');
-  await pressControl(/^3 days/);
+  await pressControl(/^3 days later/);
   expect(notifier.getScheduled()).toMatchObject([{ date: new Date('2027-01-23T09:00') }]);
 });
 
 it('keeps the date of a snoozed filing deadline', async () => {
   const { database } = await openDeadlines({ appeals: [buildAppeal({ deadline: '2027-01-15' })] });
   await pressControl(/^Snooze/);
-  await pressControl(/^3 days/);
+  await pressControl(/^In 3 days/);
   expect(await database.query('SELECT deadline, snoozedUntil FROM appeals')).toEqual([
     { deadline: '2027-01-15', snoozedUntil: '2027-01-13' },
   ]);

@@ -1,5 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { listSnoozeOptions, type SnoozableItem } from '../../features/deadlines/snooze';
+import { StyleSheet, View } from 'react-native';
+import {
+  getSnoozeLabel,
+  listSnoozeOptions,
+  type SnoozableItem,
+} from '../../features/deadlines/snooze';
 import { type CalendarDate, formatDate } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
@@ -17,30 +21,30 @@ type SnoozeSheetProps = {
 
 export const SnoozeSheet = ({ item, today, onSelect, onClose }: SnoozeSheetProps) => (
   <Sheet title={t(`deadlines.snooze.${item.kind}Title`)} onClose={onClose}>
-    {item.kind === 'filing' && (
-      <AppText color="neutral" style={styles.note}>
-        {t('deadlines.snooze.filingNote', { date: formatDate(item.date, 'long') })}
-      </AppText>
-    )}
-    {listSnoozeOptions(item, today).map(({ date, dayCount }) => (
-      <ListRow
-        key={date}
-        title={
-          dayCount === null
-            ? t('deadlines.snooze.deadlineDay')
-            : t('deadlines.snooze.days', { count: dayCount })
-        }
-        subtitle={formatDate(date, 'full')}
-        leading={<DateTile date={date} />}
-        onPress={() => {
-          onClose();
-          onSelect(date);
-        }}
-      />
-    ))}
+    <AppText color="neutral" numberOfLines={3} style={styles.note}>
+      {item.kind === 'filing'
+        ? t('deadlines.snooze.filingNote', { date: formatDate(item.date, 'long') })
+        : item.followUp.title}
+    </AppText>
+    <View style={styles.options}>
+      {listSnoozeOptions(item, today).map(option => (
+        <ListRow
+          key={option.date}
+          title={getSnoozeLabel(item, option, today)}
+          subtitle={formatDate(option.date, 'full')}
+          leading={<DateTile date={option.date} />}
+          onPress={() => {
+            onClose();
+            onSelect(option.date);
+          }}
+        />
+      ))}
+    </View>
   </Sheet>
 );
 
 const styles = StyleSheet.create({
   note: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  // Aligns the date tiles with the sheet's title.
+  options: { marginHorizontal: -spacing.xs },
 });

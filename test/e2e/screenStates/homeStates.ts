@@ -106,6 +106,7 @@ export const homeStates: ScreenState[] = [
     },
   },
   { name: 'deadlines-snooze-follow-up', navigate: pressInDeadlines(/^Snooze: Call/) },
+  { name: 'deadlines-snooze-upcoming', navigate: pressInDeadlines(/^Snooze: Plan/) },
   { name: 'deadlines-snooze-filing', navigate: pressInDeadlines(/^Snooze: Send/) },
   { name: 'deadlines-editor-new', navigate: pressInDeadlines('Add follow-up') },
   {

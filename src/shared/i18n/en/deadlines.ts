@@ -38,8 +38,8 @@ export const deadlines = {
     followUpTitle: 'Move this follow-up',
     filingTitle: 'Remind me again',
     filingNote: 'The deadline stays {{date}}.',
-    days_one: '1 day',
-    days_other: '{{count}} days',
+    later_one: '1 day later',
+    later_other: '{{count}} days later',
     deadlineDay: 'On the deadline',
   },
   toasts: {
@@ -58,8 +58,8 @@ export const deadlines = {
       message: 'Appeal deadlines, follow-ups and approval renewals show up here, soonest first.',
     },
     completed: {
-      title: 'No finished follow-ups yet',
-      message: 'The ones you mark done are kept here.',
+      title: 'Nothing marked done yet',
+      message: 'Follow-ups you finish are kept here.',
     },
   },
   editor: {
