@@ -2,15 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
+import { useIsShortWindow } from '../../shared/theme/useIsShortWindow';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { TextButton } from '../../shared/ui/TextButton';
 
 export const HomeEmptyState = () => {
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   return (
-    <>
+    <View style={styles.container}>
       <EmptyState
-        illustration="prescriptions"
+        illustration={isShortWindow ? undefined : 'prescriptions'}
         title={t('home.empty.title')}
         message={t('home.empty.message')}
         actions={[
@@ -24,10 +26,11 @@ export const HomeEmptyState = () => {
       <View style={styles.restore}>
         <TextButton label={t('home.empty.restore')} onPress={() => navigation.navigate('Backup')} />
       </View>
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  container: { marginVertical: 'auto' },
   restore: { alignItems: 'center', marginTop: -spacing.lg, paddingHorizontal: spacing.xxl },
 });

@@ -5,12 +5,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
-import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { EqualRow } from '../../shared/ui/EqualRow';
-import { Logo } from '../../shared/ui/Logo';
 import { SettingsButton } from '../../shared/ui/screen/SettingsButton';
 import { useIsRowCramped } from '../../shared/ui/useIsRowCramped';
+import { Wordmark } from '../../shared/ui/Wordmark';
 import { SpendingCard } from './SpendingCard';
 
 type HomeHeaderProps = { monthAmount: string; yearAmount: string };
@@ -21,16 +20,7 @@ export const HomeHeader = memo((amounts: HomeHeaderProps) => {
   return (
     <View style={styles.header}>
       <View style={styles.brand}>
-        <Logo size={30} />
-        <AppText
-          role="heading"
-          variant="heading"
-          color="onFill"
-          maxFontSizeMultiplier={1.3}
-          style={styles.name}
-        >
-          {t('common.appName')}
-        </AppText>
+        <Wordmark />
         <SettingsButton color="onFill" />
       </View>
       <SpendingCard {...amounts} onPress={() => navigation.navigate('Tabs', { screen: 'Costs' })} />
@@ -59,12 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.lg,
   },
-  brand: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.xs,
-    marginBottom: -spacing.xs,
-  },
-  name: { flex: 1, fontSize: 21 },
+  brand: { flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.xs },
 });

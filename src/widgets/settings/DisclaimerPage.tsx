@@ -1,8 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../shared/i18n/translate';
 import { contentColumn, radius, spacing } from '../../shared/theme/metrics';
+import { useIsShortWindow } from '../../shared/theme/useIsShortWindow';
 import { createThemedStyles, useIsLargeText } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
@@ -11,8 +12,6 @@ import { Logo } from '../../shared/ui/Logo';
 import { FocusedStatusBar } from '../../shared/ui/screen/FocusedStatusBar';
 import { DisclaimerNotices } from './DisclaimerNotices';
 import { WelcomeBackdrop } from './WelcomeBackdrop';
-
-const MIN_TALL_WINDOW_HEIGHT = 700;
 
 type DisclaimerPageProps = {
   title: string;
@@ -24,7 +23,7 @@ type DisclaimerPageProps = {
 export const DisclaimerPage = ({ title, onAccept, isAccepting, onBack }: DisclaimerPageProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const logoSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 48 : 88;
+  const logoSize = useIsShortWindow() ? 48 : 88;
   // Large text omits the tagline, so that the first notice shows without scrolling.
   const isLargeText = useIsLargeText();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
