@@ -2,16 +2,26 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 export { expect };
 
-/** Fails any test during which the page logs an error or throws. */
+const errorsByPage = new WeakMap<Page, string[]>();
+
+/** Fails any test during which the page throws or logs an unexpected error. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const errors: string[] = [];
+    errorsByPage.set(page, errors);
     page.on('console', message => message.type() === 'error' && errors.push(message.text()));
     page.on('pageerror', error => errors.push(error.message));
     await runTest(page);
     expect(errors).toEqual([]);
   },
 });
+
+/** Waits until `page` has logged exactly one error, matching `pattern`, and marks it as expected. */
+export const expectConsoleError = async (page: Page, pattern: RegExp) => {
+  const errors = errorsByPage.get(page);
+  await expect.poll(() => errors).toEqual([expect.stringMatching(pattern)]);
+  errors?.pop();
+};
 
 /** Opens the preview on 2027-01-10 with these query parameters. */
 export const openPreview = (page: Page, parameters: Record<string, string> = {}) =>

@@ -13,12 +13,21 @@ test('scrolls the disclaimer and accepts it at 200% text on a 320×568 screen', 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
+test('shows “I got a denial” without scrolling on a 320×568 screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, { scenario: 'empty' });
+
+  await pressControl(page, 'I understand');
+
+  await expect(page.getByRole('button', { name: 'I got a denial' })).toBeInViewport({ ratio: 1 });
+});
+
 test('restores an application/octet-stream file, and keeps it after a reload', async ({ page }) => {
   await openPreview(page, { scenario: 'empty' });
   await pressControl(page, 'I understand');
   await pressControl(page, 'Restore from a backup');
   const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(page, /^Restore from a backup.+/);
+  await pressControl(page, 'Choose a backup file');
   const buffer = readFileSync('test/fixtures/backup-v1.json');
   await (
     await fileChooser

@@ -8,7 +8,7 @@ export const openBackupScreen = async () => {
 
 export const chooseBackupFile = async (services: TestServices, text: string) => {
   services.documentPicker.nextFileText = text;
-  await pressControl(/^Restore from a backup/);
+  await pressControl(/^(Restore from a backup|Choose a backup file)/);
 };
 
 /** Starts on Settings or on the recovery screen. */

@@ -37,6 +37,12 @@ it('shows the date of a shared backup in Settings', async () => {
   expect(screen.getByText('Last backup Jan 10, 2027')).toBeOnTheScreen();
 });
 
+it('offers no export when there are no records', async () => {
+  await renderApp({ dataset: {} });
+  await openBackupScreen();
+  expect(screen.queryByRole('button', { name: 'Save a backup' })).toBeNull();
+});
+
 it('shows progress while the backup is written', async () => {
   const { fileStorage } = await renderApp({ dataset });
   fileStorage.writeTextToCache = () => new Promise(() => undefined);

@@ -2,8 +2,9 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { selectHasRecords } from '../../features/backup/recordCounts';
 import { deleteAllData, deleteAllFormSchema } from '../../features/settings/deleteAllData';
-import { useAppDispatch } from '../../features/store/hooks';
+import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { t } from '../../shared/i18n/translate';
 import { Banner } from '../../shared/ui/Banner';
 import { FormTextField } from '../../shared/ui/form/formFields';
@@ -19,6 +20,7 @@ type DeleteAllScreenProps = { onBackUp?: () => void; onDeleted?: () => void };
 export const DeleteAllScreen = ({ onBackUp, onDeleted }: DeleteAllScreenProps) => {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const hasRecords = useAppSelector(selectHasRecords);
   const { trackProgress, progressOverlay } = useProgressOverlay();
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(deleteAllFormSchema),
@@ -56,7 +58,11 @@ export const DeleteAllScreen = ({ onBackUp, onDeleted }: DeleteAllScreenProps) =
         tone="error"
         title={t('settings.deleteAll.heading')}
         message={t('settings.deleteAll.message')}
-        actions={onBackUp && [{ label: t('settings.deleteAll.backUpFirst'), onPress: onBackUp }]}
+        actions={
+          onBackUp && hasRecords
+            ? [{ label: t('settings.deleteAll.backUpFirst'), onPress: onBackUp }]
+            : undefined
+        }
       />
       <FormTextField
         control={control}

@@ -4,7 +4,7 @@ import { DisclaimerPage } from '../../widgets/settings/DisclaimerPage';
 
 export const DisclaimerScreen = ({ navigation }: RootScreenProps<'Disclaimer'>) => (
   <DisclaimerPage
-    title={t('settings.disclaimer.reopenedTitle')}
+    title={t('settings.about.title')}
     onAccept={navigation.goBack}
     onBack={navigation.goBack}
   />

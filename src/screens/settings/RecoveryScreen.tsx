@@ -7,9 +7,10 @@ import { EmptyState } from '../../shared/ui/EmptyState';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { ScrollBody } from '../../shared/ui/screen/ScrollBody';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
+import { RestoreRow } from '../../widgets/backup/RestoreRow';
 import { SettingsRow } from '../../widgets/settings/SettingsRow';
 import { ExportSection } from '../backup/ExportSection';
-import { RestoreRow } from '../backup/RestoreRow';
+import { useRestoreFlow } from '../backup/useRestoreFlow';
 
 export type RecoveryProps = {
   cause: 'database' | 'render';
@@ -20,6 +21,7 @@ export type RecoveryProps = {
 
 export const RecoveryScreen = ({ cause, onRetry, onRecordsReplaced }: RecoveryProps) => {
   const navigation = useNavigation();
+  const { chooseBackup, restoreOverlay } = useRestoreFlow(onRecordsReplaced);
   return (
     <Screen>
       <ScrollBody>
@@ -32,7 +34,7 @@ export const RecoveryScreen = ({ cause, onRetry, onRecordsReplaced }: RecoveryPr
         {cause === 'render' && <ExportSection />}
         <SectionHeader title={t('settings.recovery.otherOptions')} />
         <Card hasRows>
-          <RestoreRow onRestored={onRecordsReplaced} />
+          <RestoreRow onPress={chooseBackup} />
           <Divider />
           <SettingsRow
             icon={Trash}
@@ -43,6 +45,7 @@ export const RecoveryScreen = ({ cause, onRetry, onRecordsReplaced }: RecoveryPr
           />
         </Card>
       </ScrollBody>
+      {restoreOverlay}
     </Screen>
   );
 };

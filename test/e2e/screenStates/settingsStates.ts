@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { fillField, pressControl } from '../fixtures';
+import { expectConsoleError, fillField, pressControl } from '../fixtures';
 import type { ScreenState } from './screenState';
 
 const backupText = readFileSync('test/fixtures/backup-v1.json', 'utf8');
@@ -16,7 +16,7 @@ const openBackup = (page: Page) => openSettingsRow(page, /^Backup and restore/);
 
 const chooseBackupFile = async (page: Page, text: string) => {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(page, /^Restore from a backup/);
+  await pressControl(page, /^(Restore from a backup|Choose a backup file)/);
   const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
   await (await fileChooser).setFiles(file);
 };
@@ -24,6 +24,16 @@ const chooseBackupFile = async (page: Page, text: string) => {
 const previewRestore = async (page: Page) => {
   await openBackup(page);
   await chooseBackupFile(page, backupText);
+};
+
+// Intl.NumberFormat throws on this locale, which the app reads when it returns to the foreground.
+const causeRenderError = async (page: Page) => {
+  await page.getByRole('heading', { name: 'Next deadlines' }).waitFor();
+  await page.evaluate(() => {
+    window.previewServices!.locale.getLanguageTag = () => 'not a locale';
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expectConsoleError(page, /RangeError/);
 };
 
 export const settingsStates: ScreenState[] = [
@@ -61,6 +71,15 @@ export const settingsStates: ScreenState[] = [
     },
   },
   { name: 'settings-backup', navigate: openBackup },
+  {
+    name: 'settings-backup-empty',
+    parameters: { scenario: 'empty' },
+    navigate: async page => {
+      await pressControl(page, 'I understand');
+      await openBackup(page);
+    },
+  },
+  { name: 'settings-backup-never', parameters: { scenario: 'large' }, navigate: openBackup },
   {
     name: 'settings-backup-made',
     navigate: async page => {
@@ -109,4 +128,5 @@ export const settingsStates: ScreenState[] = [
   },
   { name: 'settings-launch-loading', parameters: { database: 'stalled' } },
   { name: 'settings-recovery-database', parameters: { database: 'failing' } },
+  { name: 'settings-recovery-render', navigate: causeRenderError },
 ];

@@ -8,10 +8,15 @@ export const backup = {
     changed: 'You have made changes since then.',
     current: 'Your records have not changed since then.',
   },
+  empty: {
+    title: 'Moving from another phone?',
+    message:
+      'On your old phone, open Settings in CoverTrail, then Backup and restore. Share a backup with this phone, and choose that file here.',
+    action: 'Choose a backup file',
+  },
   export: {
     section: 'Back up',
-    warning:
-      'The file is not locked. Anyone who receives it can read your health and insurance details.',
+    warning: 'The file is not locked. Anyone who has it can read your health and plan details.',
     saveAs: 'Save a backup',
     shareSheet: 'Share a backup',
     progress: 'Making your backup',
@@ -24,7 +29,7 @@ export const backup = {
   restore: {
     section: 'Restore',
     title: 'Restore from a backup',
-    description: 'Check the file before anything changes',
+    description: 'You’ll see what’s in it first',
     checking: 'Checking the file',
     previewTitle: 'Restore this backup?',
     createdOn: 'Made on {{date}}',

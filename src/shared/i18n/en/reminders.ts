@@ -22,7 +22,7 @@ export const reminders = {
   failed: {
     title: 'Reminders are not up to date',
     message: 'Your records are saved, but this phone could not set their reminders.',
-    toast: 'Reminders could not be updated. Your records are safe.',
+    toast: 'Reminders could not be updated.',
   },
   recordGone: 'That reminder was for something that has been deleted.',
 } as const;

@@ -2,7 +2,6 @@ export const settings = {
   disclaimer: {
     tagline: 'GLP-1 costs and appeals, in one place',
     title: 'Before you start',
-    reopenedTitle: 'About CoverTrail',
     accept: 'I understand',
     notices: {
       advice: {
@@ -50,7 +49,7 @@ export const settings = {
     withSameDay: '{{summary}}, and on the day',
     none: 'No days chosen',
     customLabel: 'Other days before',
-    customHint: 'Any days up to {{maximum}}, with commas between: 10, 45',
+    customHint: 'Up to {{maximum}} days. Use commas for several: 10, 45',
     invalid: 'Use whole numbers from 0 to {{maximum}}, like 10, 45.',
     empty: 'Choose at least one day. To stop reminders, switch them off in Settings.',
     saved: 'Reminder days saved',
@@ -83,6 +82,6 @@ export const settings = {
       message: 'A screen could not be shown. Everything you saved is still on this phone.',
     },
     otherOptions: 'If it keeps happening',
-    deleteAll: 'Start again with nothing',
+    deleteAll: 'Start over with an empty app',
   },
 } as const;

@@ -1,4 +1,3 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
 import type { Backup } from '../../features/backup/backupFormat';
 import { describeBackupProblem } from '../../features/backup/backupProblem';
@@ -11,13 +10,10 @@ import { useDialog } from '../../shared/ui/overlay/DialogProvider';
 import { useToast } from '../../shared/ui/overlay/ToastProvider';
 import { useAsyncAction } from '../../shared/ui/useAsyncAction';
 import { RestoreSheet } from '../../widgets/backup/RestoreSheet';
-import { SettingsRow } from '../../widgets/settings/SettingsRow';
 import { useProgressOverlay } from './useProgressOverlay';
 
-type RestoreRowProps = { onRestored?: () => void };
-
 /** The whole restore flow: pick a file, validate it, preview it, then replace the records. */
-export const RestoreRow = ({ onRestored }: RestoreRowProps) => {
+export const useRestoreFlow = (onRestored?: () => void) => {
   const dispatch = useAppDispatch();
   const showDialog = useDialog();
   const showToast = useToast();
@@ -56,14 +52,8 @@ export const RestoreRow = ({ onRestored }: RestoreRowProps) => {
     onRestored?.();
   }, t('backup.restore.failed'));
 
-  return (
+  const restoreOverlay = (
     <>
-      <SettingsRow
-        icon={ArchiveRestore}
-        title={t('backup.restore.title')}
-        subtitle={t('backup.restore.description')}
-        onPress={chooseBackup}
-      />
       {previewedBackup && (
         <RestoreSheet
           backup={previewedBackup}
@@ -75,4 +65,6 @@ export const RestoreRow = ({ onRestored }: RestoreRowProps) => {
       {progressOverlay}
     </>
   );
+
+  return { chooseBackup, restoreOverlay };
 };
