@@ -23,6 +23,13 @@ export const selectSpendingYears = createSelector(
     ),
 );
 
+/** The newest year with a payment, or the current year when there are no payments. */
+export const selectDefaultSpendingYear = createSelector(
+  [selectPaymentsByYear, selectToday],
+  (paymentsByYear, today) =>
+    paymentsByYear.size > 0 ? Math.max(...paymentsByYear.keys()) : getCalendarYear(today),
+);
+
 export const selectYearSpending = createSelector(
   [selectPaymentsByYear, selectPrescriptions, (_state: RootState, year: number) => year],
   (paymentsByYear, allPrescriptions, year): YearSpending => {

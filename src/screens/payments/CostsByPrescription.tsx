@@ -3,12 +3,12 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   type PrescriptionSpending,
+  selectDefaultSpendingYear,
   selectSpendingYears,
   selectYearSpending,
 } from '../../features/payments/prescriptionSpending';
 import { useAppSelector } from '../../features/store/hooks';
-import { selectMoneyFormatter, selectToday } from '../../features/store/selectors';
-import { getCalendarYear } from '../../shared/calendarDate';
+import { selectMoneyFormatter } from '../../features/store/selectors';
 import { t } from '../../shared/i18n/translate';
 import { joinDetails } from '../../shared/text';
 import { spacing } from '../../shared/theme/metrics';
@@ -36,11 +36,11 @@ const SpendingRow = memo(({ prescription, totalCents, paymentCount }: Prescripti
 type CostsByPrescriptionProps = { onExport: (year: number) => void };
 
 export const CostsByPrescription = memo(({ onExport }: CostsByPrescriptionProps) => {
-  const currentYear = getCalendarYear(useAppSelector(selectToday));
+  const defaultYear = useAppSelector(selectDefaultSpendingYear);
   const years = useAppSelector(selectSpendingYears);
   const [pressedYear, setPressedYear] = useState<number | null>(null);
   // A year leaves the list when its last payment is deleted.
-  const year = years.find(listedYear => listedYear === pressedYear) ?? currentYear;
+  const year = years.find(listedYear => listedYear === pressedYear) ?? defaultYear;
   const spending = useAppSelector(state => selectYearSpending(state, year));
   const money = useAppSelector(selectMoneyFormatter);
   const hasOtherYears = years.length > 1;

@@ -110,6 +110,14 @@ describe('By prescription', () => {
   });
 });
 
+it('opens By prescription on the newest year that has a payment', async () => {
+  await openCosts(['2025-03-01', 2500], ['2026-12-05', 44_900]);
+
+  await pressControl('By prescription', 'tab');
+
+  expect(screen.getByText('Paid in 2026')).toBeOnTheScreen();
+});
+
 describe('statement', () => {
   const openStatementSheet = async () => {
     const services = await openCosts(['2026-12-05', 44_900]);

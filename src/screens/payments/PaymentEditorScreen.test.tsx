@@ -178,6 +178,19 @@ describe('Save and add another', () => {
     ]);
   });
 
+  it('keeps an earlier strength after a switch to another prescription and back', async () => {
+    await openNewPayment([latestFill]);
+    await fillField('Fill date', '3/1/26');
+    await fillField('Strength of this fill', '2.5 mg');
+    await pressControl('Save and add another');
+
+    await chooseSaxenda();
+    await pressControl(/^Prescription,/);
+    await pressControl('Zepbound 7.5 mg', 'radio');
+
+    expect(screen.getByLabelText('Strength of this fill')).toHaveDisplayValue('2.5 mg');
+  });
+
   it('leaves without the discard question after the last receipt', async () => {
     await openNewPayment();
     await fillField('Amount paid', '25');

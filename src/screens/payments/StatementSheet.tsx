@@ -1,12 +1,15 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { selectPaymentsByYear } from '../../features/payments/paymentSelectors';
+import { summarizeSpending } from '../../features/payments/paymentTotals';
 import {
   shareStatementFile,
   type StatementFormat,
   writeStatementFile,
 } from '../../features/payments/statementThunks';
-import { useAppDispatch } from '../../features/store/hooks';
+import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import { selectMoneyFormatter } from '../../features/store/selectors';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
 import { useColors } from '../../shared/theme/useTheme';
@@ -17,6 +20,7 @@ import { Sheet } from '../../shared/ui/overlay/Sheet';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { useAsyncAction } from '../../shared/ui/useAsyncAction';
 import { useDelayedFlag } from '../../shared/ui/useDelayedFlag';
+import { SpendingFigure } from '../../widgets/payments/SpendingFigure';
 
 const FORMATS = [
   { format: 'pdf', icon: FileText },
@@ -29,6 +33,8 @@ type StatementSheetProps = { year: number; onClose: () => void };
 export const StatementSheet = ({ year, onClose }: StatementSheetProps) => {
   const dispatch = useAppDispatch();
   const colors = useColors();
+  const spending = summarizeSpending(useAppSelector(selectPaymentsByYear).get(year));
+  const money = useAppSelector(selectMoneyFormatter);
   const [exportStatement, isExporting] = useAsyncAction(async (format: StatementFormat) => {
     const file = await dispatch(writeStatementFile(year, format)).finally(onClose);
     await dispatch(shareStatementFile(file));
@@ -38,6 +44,13 @@ export const StatementSheet = ({ year, onClose }: StatementSheetProps) => {
 
   return (
     <Sheet title={t('payments.statement.title', { year })} onClose={onClose}>
+      <View style={styles.total}>
+        <SpendingFigure
+          label={t('payments.shareChart.total', { year })}
+          spending={spending}
+          money={money}
+        />
+      </View>
       <View style={styles.status}>
         {isProgressVisible && (
           <ActivityIndicator color={colors.accent} aria-label={t('common.loading')} />
@@ -60,6 +73,7 @@ export const StatementSheet = ({ year, onClose }: StatementSheetProps) => {
 };
 
 const styles = StyleSheet.create({
+  total: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

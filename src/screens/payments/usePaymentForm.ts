@@ -39,6 +39,8 @@ export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => 
   // Text is parsed in the locale that formatted it, even if the device's locale changes meanwhile.
   const [locale] = useState(useAppSelector(selectLocale));
   const shouldAddAnotherRef = useRef(false);
+  // Old receipts can predate a dose or plan change, so each prescription repeats its last entry.
+  const [savedFieldsByPrescriptionId] = useState(() => new Map<string, PaymentFields>());
 
   const describeFill = ({ amountCents, fillDate }: PaymentFields) => ({
     amount: money.formatExact(amountCents),
@@ -74,6 +76,7 @@ export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => 
 
   // The date is kept rather than guessed, so a double tap meets the duplicate question.
   const startNextPayment = (savedFields: PaymentFields) => {
+    savedFieldsByPrescriptionId.set(savedFields.prescriptionId, savedFields);
     showToast({ message: t('payments.editor.savedFill', describeFill(savedFields)) });
     form.reset(toPaymentFormValues({ ...savedFields, note: null }, locale), {
       keepFieldsRef: true,
@@ -97,7 +100,11 @@ export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => 
     if (!prescription) {
       return;
     }
-    const values = toPaymentFormValues(createPaymentDraft(prescription, payments, today), locale);
+    const values = toPaymentFormValues(
+      savedFieldsByPrescriptionId.get(prescriptionId) ??
+        createPaymentDraft(prescription, payments, today),
+      locale,
+    );
     form.setValue('strength', values.strength);
     if (!editedPayment) {
       form.setValue('planId', values.planId);

@@ -10,7 +10,12 @@ import {
 import { addPlan, deletePlan, savePlan } from '../../features/plans/planThunks';
 import { buildTypeChangeDialog } from '../../features/plans/planTypeChange';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
-import { selectLocale, selectPlans, selectToday } from '../../features/store/selectors';
+import {
+  selectCurrency,
+  selectLocale,
+  selectPlans,
+  selectToday,
+} from '../../features/store/selectors';
 import type { RootState } from '../../features/store/store';
 import { t } from '../../shared/i18n/translate';
 import type { RootScreenProps } from '../../shared/navigation/routes';
@@ -30,6 +35,7 @@ export const PlanEditorScreen = ({ navigation, route }: RootScreenProps<'PlanEdi
   const showToast = useToast();
   const today = useAppSelector(selectToday);
   const locale = useAppSelector(selectLocale);
+  const currency = useAppSelector(selectCurrency);
   // Read once, so that the screen keeps its content while it closes after a deletion.
   const [plan] = useState(() => selectPlans(store.getState()).find(({ id }) => id === planId));
 
@@ -87,7 +93,7 @@ export const PlanEditorScreen = ({ navigation, route }: RootScreenProps<'PlanEdi
       onSubmit={submit}
       isSubmitting={isSubmitting}
     >
-      <PlanFormFields control={form.control} locale={locale} />
+      <PlanFormFields control={form.control} locale={locale} currency={currency} />
       {plan && (
         <Button
           label={t('plans.delete.action')}

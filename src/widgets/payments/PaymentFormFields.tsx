@@ -1,19 +1,17 @@
 import type { Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import type { PaymentFields, PaymentFormValues } from '../../features/payments/paymentForm';
 import type { Plan } from '../../features/plans/plan';
+import { buildPlanOptions } from '../../features/plans/planOptions';
 import { isPrescriptionActive, type Prescription } from '../../features/prescriptions/prescription';
 import { formatPrescriptionLabel } from '../../features/prescriptions/prescriptionLabel';
 import type { CalendarDate } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
-import { type Currency, formatAmountInput } from '../../shared/money';
-import { joinDetails } from '../../shared/text';
-import { spacing } from '../../shared/theme/metrics';
-import { AppText } from '../../shared/ui/AppText';
+import type { Currency } from '../../shared/money';
 import { Deferred } from '../../shared/ui/Deferred';
 import { FormChoiceField, FormTextField, FormToggleRow } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
 import type { Option } from '../../shared/ui/option';
+import { AmountField } from './AmountField';
 import { FillPeriodFields } from './FillPeriodFields';
 import { PharmacyField } from './PharmacyField';
 
@@ -25,11 +23,6 @@ const buildPrescriptionOptions = (prescriptions: Prescription[], today: Calendar
       .map(row => ({ value: row.id, label: formatPrescriptionLabel(row), description }));
   return [...buildOptions(true), ...buildOptions(false, t('payments.editor.ended'))];
 };
-
-const buildPlanOptions = (plans: Plan[]): Option<string | null>[] => [
-  ...plans.map(plan => ({ value: plan.id, label: joinDetails(plan.insurer, plan.planName) })),
-  { value: null, label: t('payments.editor.noPlan') },
-];
 
 type PaymentFormFieldsProps = {
   control: Control<PaymentFormValues, unknown, PaymentFields>;
@@ -61,33 +54,28 @@ export const PaymentFormFields = ({
       options={buildPrescriptionOptions(prescriptions, today)}
       onValueChange={onPrescriptionChange}
     />
-    <FormTextField
+    <AmountField
       control={control}
       name="amountCents"
       label={t('payments.editor.amount')}
-      placeholder={formatAmountInput(0, locale)}
-      trailing={
-        <AppText variant="label" color="neutral" style={styles.currency}>
-          {currency}
-        </AppText>
-      }
-      {...inputPresets.amount}
+      locale={locale}
+      currency={currency}
     />
     <FillPeriodFields control={control} today={today} locale={locale} />
-    <PharmacyField control={control} pharmacies={pharmacies} />
-    <FormToggleRow
+    <FormTextField
       control={control}
-      name="savingsCardUsed"
-      role="switch"
-      label={t('payments.editor.savingsCardUsed')}
+      name="strength"
+      label={t('payments.editor.strength')}
+      isOptional
+      {...inputPresets.literal}
     />
+    <PharmacyField control={control} pharmacies={pharmacies} />
     <Deferred>
-      <FormTextField
+      <FormToggleRow
         control={control}
-        name="strength"
-        label={t('payments.editor.strength')}
-        isOptional
-        {...inputPresets.literal}
+        name="savingsCardUsed"
+        role="switch"
+        label={t('payments.editor.savingsCardUsed')}
       />
       {plans.length > 0 && (
         <FormChoiceField
@@ -108,5 +96,3 @@ export const PaymentFormFields = ({
     </Deferred>
   </>
 );
-
-const styles = StyleSheet.create({ currency: { paddingRight: spacing.lg } });

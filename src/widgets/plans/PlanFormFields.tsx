@@ -2,17 +2,20 @@ import type { Control } from 'react-hook-form';
 import type { PlanFields, PlanFormValues } from '../../features/plans/planForm';
 import { PLAN_TYPE_OPTIONS } from '../../features/plans/planTypeOptions';
 import { t } from '../../shared/i18n/translate';
+import type { Currency } from '../../shared/money';
 import { Deferred } from '../../shared/ui/Deferred';
 import { FormChoiceField, FormDateField, FormTextField } from '../../shared/ui/form/formFields';
 import { FormSection } from '../../shared/ui/form/FormSection';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
+import { AmountField } from '../payments/AmountField';
 
 type PlanFormFieldsProps = {
   control: Control<PlanFormValues, unknown, PlanFields>;
   locale: string;
+  currency: Currency;
 };
 
-export const PlanFormFields = ({ control, locale }: PlanFormFieldsProps) => {
+export const PlanFormFields = ({ control, locale, currency }: PlanFormFieldsProps) => {
   const optionalProps = { control, isOptional: true };
   return (
     <>
@@ -82,17 +85,19 @@ export const PlanFormFields = ({ control, locale }: PlanFormFieldsProps) => {
             hint={t('plans.editor.planYearStartHint')}
             locale={locale}
           />
-          <FormTextField
+          <AmountField
             {...optionalProps}
             name="deductibleCents"
             label={t('plans.year.deductible')}
-            {...inputPresets.amount}
+            locale={locale}
+            currency={currency}
           />
-          <FormTextField
+          <AmountField
             {...optionalProps}
             name="oopMaxCents"
             label={t('plans.year.oopMax')}
-            {...inputPresets.amount}
+            locale={locale}
+            currency={currency}
           />
           <FormTextField
             {...optionalProps}

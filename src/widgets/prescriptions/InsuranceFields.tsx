@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { Plan } from '../../features/plans/plan';
-import { describePlan } from '../../features/plans/planTypeOptions';
+import { buildPlanOptions } from '../../features/plans/planOptions';
 import type { PrescriptionForm } from '../../features/prescriptions/prescriptionForm';
 import { t } from '../../shared/i18n/translate';
 import { Button } from '../../shared/ui/Button';
@@ -36,14 +36,7 @@ export const InsuranceFields = ({
         name="planId"
         label={t('prescriptions.editor.plan')}
         presentation="sheet"
-        options={[
-          ...plans.map(plan => ({
-            value: plan.id,
-            label: plan.insurer,
-            description: describePlan(plan),
-          })),
-          { value: null, label: t('prescriptions.editor.noPlan') },
-        ]}
+        options={buildPlanOptions(plans)}
       />
     )}
     {linkablePaymentCount > 0 && (

@@ -1,5 +1,5 @@
 import type { ScreenState } from './screenState';
-import { chainSteps, failWrites, fill, press, type Step } from './steps';
+import { defineScenarioState, failWrites, fill, press, type Step } from './steps';
 
 const pressFirst =
   (name: string | RegExp): Step =>
@@ -7,14 +7,8 @@ const pressFirst =
     page.getByRole('button', { name }).first().click();
 
 /** Opens the Costs tab in `scenario`, then runs `steps`. */
-const createState = (name: string, scenario: string, ...steps: Step[]): ScreenState => {
-  const launchSteps = scenario === 'empty' ? [press('I understand')] : [];
-  return {
-    name: `costs-${name}`,
-    parameters: { scenario },
-    navigate: chainSteps([...launchSteps, press('Costs', 'tab'), ...steps]),
-  };
-};
+const createState = (name: string, scenario: string, ...steps: Step[]): ScreenState =>
+  defineScenarioState(`costs-${name}`, [press('Costs', 'tab'), ...steps], scenario);
 
 const showByPrescription = press('By prescription', 'tab');
 const showLastYear = press('2026', 'radio');
@@ -56,6 +50,17 @@ export const costStates: ScreenState[] = [
   createState('by-month-zero', 'empty', ...logZeroPayment),
   createState('by-prescription', 'sample', showByPrescription, showLastYear),
   createState('by-prescription-crowded', 'large', showByPrescription, showLastYear),
+  createState(
+    'by-prescription-empty-year',
+    'sample',
+    openFirstRow,
+    openFirstPayment,
+    pressDelete,
+    press('Dismiss'),
+    press('Back'),
+    showByPrescription,
+    press('2027', 'radio'),
+  ),
   createState('by-prescription-extreme', 'extreme', showByPrescription),
   createState('by-prescription-zero', 'empty', ...logZeroPayment, showByPrescription),
   createState('editor', 'sample', openEditor),

@@ -1,11 +1,5 @@
 import type { ScreenState } from './screenState';
-import { chainSteps, failWrites, fill, press, type Step } from './steps';
-
-const defineState = (name: string, steps: Step[], scenario = 'sample'): ScreenState => ({
-  name,
-  parameters: { scenario },
-  navigate: chainSteps(scenario === 'empty' ? [press('I understand'), ...steps] : steps),
-});
+import { chainSteps, defineScenarioState, failWrites, fill, press } from './steps';
 
 const openTab = press('Prescriptions', 'tab');
 const openNewPrescription = chainSteps([openTab, press('Add a prescription')]);
@@ -24,11 +18,11 @@ const savePlanType = (label: RegExp) =>
   chainSteps([openTypeSheet, press(label, 'radio'), press('Save')]);
 
 export const prescriptionStates: ScreenState[] = [
-  defineState('prescriptions-empty', [openTab], 'empty'),
-  defineState('prescriptions-typical', [openTab]),
-  defineState('prescriptions-crowded', [openTab], 'large'),
-  defineState('prescriptions-extreme', [openTab], 'extreme'),
-  defineState(
+  defineScenarioState('prescriptions-empty', [openTab], 'empty'),
+  defineScenarioState('prescriptions-typical', [openTab]),
+  defineScenarioState('prescriptions-crowded', [openTab], 'large'),
+  defineScenarioState('prescriptions-extreme', [openTab], 'extreme'),
+  defineScenarioState(
     'prescriptions-no-payments-approval-ended',
     [
       openNewPrescription,
@@ -38,22 +32,26 @@ export const prescriptionStates: ScreenState[] = [
     ],
     'empty',
   ),
-  defineState('prescriptions-editor-new', [openNewPrescription], 'empty'),
-  defineState('prescriptions-editor-suggestions', [searchSemaglutide]),
-  defineState('prescriptions-editor-tablet-strengths', [
+  defineScenarioState('prescriptions-editor-new', [openNewPrescription], 'empty'),
+  defineScenarioState('prescriptions-editor-suggestions', [searchSemaglutide]),
+  defineScenarioState('prescriptions-editor-tablet-strengths', [
     searchSemaglutide,
     press('Wegovy semaglutide'),
     press('9 mg', 'radio'),
   ]),
-  defineState('prescriptions-editor-invalid', [
+  defineScenarioState('prescriptions-editor-invalid', [
     openNewPrescription,
     fill('Start date', '2/30/2026'),
     press('Save'),
   ]),
-  defineState('prescriptions-editor-typical', [openZepbound]),
-  defineState('prescriptions-editor-extreme', [openTab, press(/^Compounded.*Active/)], 'extreme'),
-  defineState('prescriptions-editor-plan-sheet', [openZepbound, press(/^Plan, /)]),
-  defineState('prescriptions-editor-link-payments', [
+  defineScenarioState('prescriptions-editor-typical', [openZepbound]),
+  defineScenarioState(
+    'prescriptions-editor-extreme',
+    [openTab, press(/^Compounded.*Active/)],
+    'extreme',
+  ),
+  defineScenarioState('prescriptions-editor-plan-sheet', [openZepbound, press(/^Plan, /)]),
+  defineScenarioState('prescriptions-editor-link-payments', [
     openPlanEditor,
     press('Delete plan'),
     press('Delete'),
@@ -65,29 +63,33 @@ export const prescriptionStates: ScreenState[] = [
     savePlanType(/^Through a job/),
     page => page.getByRole('switch').scrollIntoViewIfNeeded(),
   ]),
-  defineState('prescriptions-editor-save-failed', [openZepbound, failWrites, press('Save')]),
-  defineState('prescriptions-delete-dialog', [openZepbound, press('Delete prescription')]),
-  defineState('prescriptions-appeal-dialog', [
+  defineScenarioState('prescriptions-editor-save-failed', [
+    openZepbound,
+    failWrites,
+    press('Save'),
+  ]),
+  defineScenarioState('prescriptions-delete-dialog', [openZepbound, press('Delete prescription')]),
+  defineScenarioState('prescriptions-appeal-dialog', [
     openZepbound,
     press('15 mg', 'radio'),
     press('Save'),
   ]),
-  defineState('plans-empty', [openPlans], 'empty'),
-  defineState('plans-typical', [openPlans]),
-  defineState('plans-crowded', [openPlans], 'large'),
-  defineState('plans-extreme', [openPlans], 'extreme'),
-  defineState('plans-editor-typical', [openPlanEditor]),
-  defineState('plans-editor-invalid', [openNewPlan, press('Save')]),
-  defineState('plans-editor-type-sheet', [openNewPlan, openTypeSheet]),
-  defineState('plans-window-dialog', [openPlanEditor, savePlanType(/^Medicare/)]),
-  defineState('plans-no-default-window-dialog', [
+  defineScenarioState('plans-empty', [openPlans], 'empty'),
+  defineScenarioState('plans-typical', [openPlans]),
+  defineScenarioState('plans-crowded', [openPlans], 'large'),
+  defineScenarioState('plans-extreme', [openPlans], 'extreme'),
+  defineScenarioState('plans-editor-typical', [openPlanEditor]),
+  defineScenarioState('plans-editor-invalid', [openNewPlan, press('Save')]),
+  defineScenarioState('plans-editor-type-sheet', [openNewPlan, openTypeSheet]),
+  defineScenarioState('plans-window-dialog', [openPlanEditor, savePlanType(/^Medicare/)]),
+  defineScenarioState('plans-no-default-window-dialog', [
     openPlanEditor,
     savePlanType(/^Medicaid, straight/),
   ]),
-  defineState('plans-appeal-dialog', [
+  defineScenarioState('plans-appeal-dialog', [
     openPlanEditor,
     fill('Insurer', 'Summit Mutual'),
     press('Save'),
   ]),
-  defineState('plans-delete-dialog', [openPlanEditor, press('Delete plan')]),
+  defineScenarioState('plans-delete-dialog', [openPlanEditor, press('Delete plan')]),
 ];

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { fillField, pressControl } from '../fixtures';
+import type { ScreenState } from './screenState';
 
 export type Step = (page: Page) => Promise<unknown>;
 
@@ -25,3 +26,14 @@ export const failWrites: Step = page =>
   page.evaluate(() => {
     window.previewServices!.database.executeBatch = () => Promise.reject(new Error('Injected'));
   });
+
+/** Opens `scenario`, accepts the disclaimer if it is `empty`, then runs `steps`. */
+export const defineScenarioState = (
+  name: string,
+  steps: Step[],
+  scenario = 'sample',
+): ScreenState => ({
+  name,
+  parameters: { scenario },
+  navigate: chainSteps(scenario === 'empty' ? [press('I understand'), ...steps] : steps),
+});

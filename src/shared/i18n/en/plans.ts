@@ -1,6 +1,7 @@
 export const plans = {
   title: 'Insurance plans',
   add: 'Add a plan',
+  none: 'No plan',
   saved: 'Plan saved',
   deleted: 'Plan deleted',
   empty: {

@@ -38,7 +38,6 @@ export const prescriptions = {
     endBeforeStart: 'The end date cannot be before the start date.',
     insuranceSection: 'Insurance',
     plan: 'Plan',
-    noPlan: 'No plan',
     addAnotherPlan: 'Add another plan',
     linkPayments_one: 'Count 1 earlier payment under this plan',
     linkPayments_other: 'Count {{count, number}} earlier payments under this plan',
