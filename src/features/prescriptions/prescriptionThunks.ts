@@ -50,10 +50,14 @@ export const savePrescription = (
   options?: SavePrescriptionOptions,
 ): AppThunk => commitChanges(state => buildPrescriptionSave(state, prescription, options));
 
+/** Resolves to the id of the new prescription. */
 export const addPrescription =
-  (fields: PrescriptionFields): AppThunk =>
-  (dispatch, _getState, { clock }) =>
-    dispatch(savePrescription(createPrescription(fields, clock.now())));
+  (fields: PrescriptionFields): AppThunk<Promise<string>> =>
+  async (dispatch, _getState, { clock }) => {
+    const prescription = createPrescription(fields, clock.now());
+    await dispatch(savePrescription(prescription));
+    return prescription.id;
+  };
 
 /** Deletes the prescription and its payments. Its appeals are unlinked and keep their snapshot. */
 export const deletePrescription = (prescriptionId: string): AppThunk =>

@@ -147,6 +147,21 @@ describe('a new payment', () => {
     expect(screen.getByLabelText('Amount paid')).toHaveDisplayValue('12');
   });
 
+  it('is saved under a prescription that was added from the form', async () => {
+    const services = await openNewPayment([latestFill]);
+    await fillField('Amount paid', '12');
+
+    await pressControl(/^Prescription,/);
+    await pressControl(/^Another drug/, 'radio');
+    await fillField('Drug name', 'Test drug');
+    await pressControl('Save');
+    await pressControl('Save');
+
+    const { prescriptions, payments } = await readRecords(services.database);
+    const addedPrescription = prescriptions.find(({ drugName }) => drugName === 'Test drug');
+    expect(payments[1]).toMatchObject({ prescriptionId: addedPrescription?.id, amountCents: 1200 });
+  });
+
   it('returns to the form after the first prescription is added', async () => {
     await renderApp({ dataset: {} });
     await pressControl('Costs', 'tab');

@@ -18,7 +18,7 @@ import { ScrollBody } from '../../shared/ui/screen/ScrollBody';
 import { PaymentForm } from './PaymentForm';
 
 export const PaymentEditorScreen = ({ navigation, route }: RootScreenProps<'PaymentEditor'>) => {
-  const { paymentId, prescriptionId = '' } = route.params ?? {};
+  const { paymentId, prescriptionId = '', addedPrescriptionId } = route.params ?? {};
   const payments = useAppSelector(selectPayments);
   const today = useAppSelector(selectToday);
   const prescription = useAppSelector(
@@ -32,6 +32,8 @@ export const PaymentEditorScreen = ({ navigation, route }: RootScreenProps<'Paym
       <PaymentForm
         draft={editedPayment ?? createPaymentDraft(prescription, payments, today)}
         editedPayment={editedPayment}
+        addedPrescriptionId={addedPrescriptionId}
+        onAddPrescription={() => navigation.navigate('PrescriptionEditor', { isForPayment: true })}
       />
     );
   }

@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useEffectEvent } from 'react';
 import type { Payment } from '../../features/payments/payment';
 import type { PaymentDraft } from '../../features/payments/paymentForm';
 import { selectPharmacies } from '../../features/payments/paymentSuggestions';
@@ -18,9 +19,20 @@ import { useAsyncAction } from '../../shared/ui/useAsyncAction';
 import { PaymentFormFields } from '../../widgets/payments/PaymentFormFields';
 import { usePaymentForm } from './usePaymentForm';
 
-type PaymentFormProps = { draft: PaymentDraft; editedPayment?: Payment };
+type PaymentFormProps = {
+  draft: PaymentDraft;
+  editedPayment?: Payment;
+  /** Becomes the selected prescription whenever it changes. */
+  addedPrescriptionId?: string;
+  onAddPrescription: () => void;
+};
 
-export const PaymentForm = ({ draft, editedPayment }: PaymentFormProps) => {
+export const PaymentForm = ({
+  draft,
+  editedPayment,
+  addedPrescriptionId,
+  onAddPrescription,
+}: PaymentFormProps) => {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const prescriptions = useAppSelector(selectPrescriptions);
@@ -32,6 +44,13 @@ export const PaymentForm = ({ draft, editedPayment }: PaymentFormProps) => {
     draft,
     editedPayment,
   );
+
+  const applyAddedPrescription = useEffectEvent(applyPrescription);
+  useEffect(() => {
+    if (addedPrescriptionId) {
+      applyAddedPrescription(addedPrescriptionId);
+    }
+  }, [addedPrescriptionId]);
 
   const [undoDeletion] = useAsyncAction(async (payment: Payment) => {
     await dispatch(restorePayment(payment));
@@ -77,7 +96,8 @@ export const PaymentForm = ({ draft, editedPayment }: PaymentFormProps) => {
         today={today}
         locale={locale}
         currency={currency}
-        onPrescriptionChange={applyPrescription}
+        onSelectPrescription={applyPrescription}
+        onAddPrescription={onAddPrescription}
       />
     </FormScreen>
   );

@@ -105,6 +105,7 @@ export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => 
         createPaymentDraft(prescription, payments, today),
       locale,
     );
+    form.setValue('prescriptionId', prescriptionId, { shouldDirty: true });
     form.setValue('strength', values.strength);
     if (!editedPayment) {
       form.setValue('planId', values.planId);

@@ -42,7 +42,7 @@ export const PrescriptionEditorScreen = ({
   navigation,
   route,
 }: RootScreenProps<'PrescriptionEditor'>) => {
-  const { prescriptionId, addedPlanId } = route.params ?? {};
+  const { prescriptionId, addedPlanId, isForPayment } = route.params ?? {};
   const store = useStore<RootState>();
   const dispatch = useAppDispatch();
   const showDialog = useDialog();
@@ -59,22 +59,29 @@ export const PrescriptionEditorScreen = ({
     schema: createPrescriptionFormSchema(locale),
     defaultValues: buildPrescriptionFormValues(prescription, { plans, today, locale }),
     onSave: async ({ shouldLinkPayments, ...fields }, closeForm) => {
-      if (prescription) {
-        const editedPrescription = { ...prescription, ...fields };
-        const dialog = buildDrugSnapshotDialog(store.getState(), editedPrescription);
-        const result = dialog && (await showDialog(dialog));
-        if (result === 'cancel') {
-          return;
+      if (!prescription) {
+        const addedPrescriptionId = await dispatch(addPrescription(fields));
+        showToast({ message: t('prescriptions.saved') });
+        if (isForPayment) {
+          closeForm(() =>
+            navigation.popTo('PaymentEditor', { addedPrescriptionId }, { merge: true }),
+          );
+        } else {
+          closeForm();
         }
+        return;
+      }
+      const editedPrescription = { ...prescription, ...fields };
+      const dialog = buildDrugSnapshotDialog(store.getState(), editedPrescription);
+      const result = dialog && (await showDialog(dialog));
+      if (result !== 'cancel') {
         const shouldUpdateAppeals = result === 'confirm';
         await dispatch(
           savePrescription(editedPrescription, { shouldLinkPayments, shouldUpdateAppeals }),
         );
-      } else {
-        await dispatch(addPrescription(fields));
+        showToast({ message: t('prescriptions.saved') });
+        closeForm();
       }
-      showToast({ message: t('prescriptions.saved') });
-      closeForm();
     },
   });
   const { control, setValue } = form;

@@ -1,7 +1,9 @@
 import type { CalendarMonth } from '../calendarDate';
 
 export type CostRoutes = {
-  PaymentEditor: { paymentId?: string; prescriptionId?: string } | undefined;
+  /** The prescription editor sets `addedPrescriptionId` when it returns with a new prescription. */
+  PaymentEditor:
+    { paymentId?: string; prescriptionId?: string; addedPrescriptionId?: string } | undefined;
   MonthPayments: { month: CalendarMonth };
   PrescriptionCosts: { prescriptionId: string };
 };

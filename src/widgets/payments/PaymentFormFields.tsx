@@ -2,27 +2,17 @@ import type { Control } from 'react-hook-form';
 import type { PaymentFields, PaymentFormValues } from '../../features/payments/paymentForm';
 import type { Plan } from '../../features/plans/plan';
 import { buildPlanOptions } from '../../features/plans/planOptions';
-import { isPrescriptionActive, type Prescription } from '../../features/prescriptions/prescription';
-import { formatPrescriptionLabel } from '../../features/prescriptions/prescriptionLabel';
+import type { Prescription } from '../../features/prescriptions/prescription';
 import type { CalendarDate } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
 import type { Currency } from '../../shared/money';
 import { Deferred } from '../../shared/ui/Deferred';
 import { FormChoiceField, FormTextField, FormToggleRow } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
-import type { Option } from '../../shared/ui/option';
 import { AmountField } from './AmountField';
 import { FillPeriodFields } from './FillPeriodFields';
 import { PharmacyField } from './PharmacyField';
-
-/** Lists active prescriptions first. */
-const buildPrescriptionOptions = (prescriptions: Prescription[], today: CalendarDate) => {
-  const buildOptions = (isActive: boolean, description?: string): Option<string>[] =>
-    prescriptions
-      .filter(row => isPrescriptionActive(row, today) === isActive)
-      .map(row => ({ value: row.id, label: formatPrescriptionLabel(row), description }));
-  return [...buildOptions(true), ...buildOptions(false, t('payments.editor.ended'))];
-};
+import { PrescriptionField } from './PrescriptionField';
 
 type PaymentFormFieldsProps = {
   control: Control<PaymentFormValues, unknown, PaymentFields>;
@@ -32,7 +22,8 @@ type PaymentFormFieldsProps = {
   today: CalendarDate;
   locale: string;
   currency: Currency;
-  onPrescriptionChange: (prescriptionId: string) => void;
+  onSelectPrescription: (prescriptionId: string) => void;
+  onAddPrescription: () => void;
 };
 
 export const PaymentFormFields = ({
@@ -43,16 +34,16 @@ export const PaymentFormFields = ({
   today,
   locale,
   currency,
-  onPrescriptionChange,
+  onSelectPrescription,
+  onAddPrescription,
 }: PaymentFormFieldsProps) => (
   <>
-    <FormChoiceField
+    <PrescriptionField
       control={control}
-      name="prescriptionId"
-      label={t('payments.editor.prescription')}
-      presentation="sheet"
-      options={buildPrescriptionOptions(prescriptions, today)}
-      onValueChange={onPrescriptionChange}
+      prescriptions={prescriptions}
+      today={today}
+      onSelect={onSelectPrescription}
+      onAdd={onAddPrescription}
     />
     <AmountField
       control={control}

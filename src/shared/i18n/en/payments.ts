@@ -53,6 +53,8 @@ export const payments = {
     editTitle: 'Edit payment',
     prescription: 'Prescription',
     ended: 'Ended',
+    newPrescription: 'Another drug',
+    newPrescriptionHint: 'Add it, then come right back here',
     amount: 'Amount paid',
     fillDate: 'Fill date',
     daysSupply: 'Days’ supply',
