@@ -4,6 +4,7 @@ import { t } from '../../shared/i18n/translate';
 import { joinDetails } from '../../shared/text';
 import type { Appeal } from '../appeals/appeal';
 import { getLevelLabel, getReasonTerm, getStatusLabel } from '../appeals/appealLabels';
+import { getFilingDeadline } from '../appeals/deadline';
 import type { TimelineEntry } from '../appeals/timeline';
 import { formatPrescriptionLabel } from '../prescriptions/prescriptionLabel';
 import { describeLetterVersion } from './describeLetterVersion';
@@ -36,7 +37,7 @@ const renderSection = (title: string, rows: TableRow[]): string => {
   return rowsHtml && `<h2>${escapeHtml(title)}</h2><table>${rowsHtml}</table>`;
 };
 
-const getFactRows = ({ answers, planSnapshot, escalation, ...appeal }: Appeal): TableRow[] => [
+const getFactRows = ({ answers, planSnapshot, ...appeal }: Appeal): TableRow[] => [
   [t('letters.summary.patient'), answers.patientName],
   [
     t('letters.summary.representative'),
@@ -64,8 +65,12 @@ const getFactRows = ({ answers, planSnapshot, escalation, ...appeal }: Appeal): 
       getLevelLabel(getLetterLevel({ level: appeal.level, planSnapshot })),
     ),
   ],
-  [t('letters.summary.deadline'), formatDate(escalation?.deadline ?? appeal.deadline)],
 ];
+
+const getDeadlineRow = (appeal: Appeal): TableRow => {
+  const deadline = getFilingDeadline(appeal);
+  return [t('letters.summary.deadline'), deadline && formatDate(deadline)];
+};
 
 const getTimelineRow = ({ date, title, details, note }: TimelineEntry): TableRow => [
   formatDate(date),
@@ -95,7 +100,7 @@ export const renderCaseSummaryHtml = ({ appeal, timeline, letters, today }: Case
     bodyHtml: [
       `<h1>${escapeHtml(t('letters.summary.title'))}</h1>`,
       `<p class="caption">${escapeHtml(t('letters.summary.preparedOn', { date: formatDate(today, 'long') }))}</p>`,
-      renderSection(t('letters.summary.denial'), getFactRows(appeal)),
+      renderSection(t('letters.summary.denial'), [...getFactRows(appeal), getDeadlineRow(appeal)]),
       renderSection(t('letters.summary.timeline'), timeline.map(getTimelineRow)),
       renderSection(
         t('letters.summary.letters'),

@@ -24,3 +24,15 @@ it.each(['Sincerely,', 'Best regards,', 'Thank you'])(
     );
   },
 );
+
+it.each(['Re: Appeal for Wegovy', 'My medical history:'])('renders "%s" in bold', heading => {
+  expect(renderLetterHtml(`${heading}\nText`)).toContain(`<strong>${heading}</strong>\nText`);
+});
+
+it('does not render a labelled value in bold', () => {
+  expect(renderLetterHtml('Diagnosis: Obesity\nText')).not.toContain('<strong>');
+});
+
+it('escapes markup in a heading', () => {
+  expect(renderLetterHtml('Re: <b>')).toContain('<strong>Re: &lt;b&gt;</strong>');
+});

@@ -14,8 +14,17 @@ export const LETTER_STYLES = `
 const CLOSING_PATTERN =
   /^\s*(sincerely( yours)?|respectfully|(best |kind |warm )?regards|thank you|thanks|yours( truly)?|best),? *(\n|$)/i;
 
+// A paragraph's first line, if it is the subject or a short label above more lines.
+const HEADING_PATTERN = /^(Re: .+|[^:\n]{1,40}:(?=\n))/;
+
+const renderParagraph = (paragraph: string): string => {
+  const heading = HEADING_PATTERN.exec(paragraph)?.[0] ?? '';
+  const text = escapeHtml(paragraph.slice(heading.length));
+  return `<p>${heading && `<strong>${escapeHtml(heading)}</strong>`}${text}</p>`;
+};
+
 const renderParagraphs = (paragraphs: string[]): string =>
-  paragraphs.map(paragraph => `<p>${escapeHtml(paragraph)}</p>`).join('\n');
+  paragraphs.map(renderParagraph).join('\n');
 
 const renderBlock = (className: string, paragraphs: string[]): string =>
   paragraphs.length > 0 ? `<div class="${className}">${renderParagraphs(paragraphs)}</div>` : '';

@@ -130,6 +130,7 @@ describe('sharePrescriberRequest', () => {
 describe('exportCaseSummary', () => {
   it.each([
     ['the denial facts', /Harbor Health.*Dec 1, 2026.*PA-40417.*Step therapy/s],
+    ['the filing deadline', /Filing deadline.*May 30, 2027/s],
     ['the status changes', /Draft started.*Ready to send/s],
     ['the calls', /Jan 4, 2027.*Denise.*C-88213.*The fax arrived\./s],
     ['every letter, newest first', /Second text.*First text/s],
@@ -140,6 +141,16 @@ describe('exportCaseSummary', () => {
     await store.dispatch(exportCaseSummary(appealId));
 
     expect(services.shareSheet.sharedFiles[0].content).toMatch(expectedPattern);
+  });
+
+  it('omits the filing deadline of a submitted appeal', async () => {
+    const { store, services } = await createTestStore({
+      dataset: { appeals: [{ ...appeal, status: 'submitted', submittedAt: '2027-01-04' }] },
+    });
+
+    await store.dispatch(exportCaseSummary(appealId));
+
+    expect(services.shareSheet.sharedFiles[0].content).not.toContain('Filing deadline');
   });
 
   it('stores the PDF only in the cache directory', async () => {

@@ -77,7 +77,7 @@ Saxenda for six months. I stopped because of nausea.
 My prescriber, Dr. Okafor, supports this request.
 Prescriber contact: 202-555-0190
 
-Please send me your decision in writing. I also ask for a copy of the criteria and records used to deny coverage. If the answer is still no, please tell me why and what I can do next.
+Please approve coverage of Zepbound, and send me your decision in writing. I also ask for a copy of the criteria and records used to deny coverage. If the answer is still no, please tell me why and what I can do next.
 
 Sincerely,
 

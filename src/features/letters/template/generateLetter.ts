@@ -85,9 +85,9 @@ const buildPrescriberSupport = (answers: Answers, { my }: Voice): string => {
   );
 };
 
-const buildResponseRequest = ({ planSnapshot }: Appeal): string =>
+const buildResponseRequest = ({ planSnapshot, drugNameSnapshot }: Appeal): string =>
   joinSentences(
-    'Please send me your decision in writing.',
+    `Please approve coverage of ${drugNameSnapshot}, and send me your decision in writing.`,
     'I also ask for a copy of the criteria and records used to deny coverage.',
     planSnapshot.planType === 'fehb' &&
       'Please point me to the part of the plan brochure that applies.',

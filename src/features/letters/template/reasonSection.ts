@@ -24,7 +24,7 @@ const getReasonWordings = (
 ): Record<DenialReason, ReasonWording> => ({
   not_medically_necessary: {
     summary: `${drug} is not medically necessary`,
-    request: `Please have a doctor who treats ${my} condition look at the facts below. If you still find that a rule is not met, please tell me which one.`,
+    request: `Please have a doctor with experience in ${my} condition review the facts below. If you still find that a rule is not met, please tell me which one.`,
   },
   step_therapy: {
     summary: 'another drug must be tried first',
