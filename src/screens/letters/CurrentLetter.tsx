@@ -7,8 +7,8 @@ import { useAppDispatch } from '../../features/store/hooks';
 import { t } from '../../shared/i18n/translate';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ScreenHeader } from '../../shared/ui/screen/ScreenHeader';
+import { ScrollBody } from '../../shared/ui/screen/ScrollBody';
 import { LetterPlaceholder } from '../../widgets/letters/LetterPlaceholder';
-import { LetterScrollView } from '../../widgets/letters/LetterScrollView';
 import { describeMissingAnswers } from './describeMissingAnswers';
 import { LetterWorkspace } from './LetterWorkspace';
 import { useDraftAutosave } from './useDraftAutosave';
@@ -45,7 +45,7 @@ export const CurrentLetter = ({ appeal, shouldRegenerate }: CurrentLetterProps) 
     <>
       <ScreenHeader title={t('letters.title')} />
       {loadState.status === 'loaded' ? (
-        <LetterScrollView>
+        <ScrollBody>
           <EmptyState
             illustration="appeals"
             title={t('letters.missing.title')}
@@ -61,7 +61,7 @@ export const CurrentLetter = ({ appeal, shouldRegenerate }: CurrentLetterProps) 
               },
             ]}
           />
-        </LetterScrollView>
+        </ScrollBody>
       ) : (
         <LetterPlaceholder hasFailed={loadState.status === 'failed'} onRetry={reloadValue} />
       )}

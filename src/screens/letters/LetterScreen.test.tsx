@@ -261,7 +261,7 @@ describe('regenerating', () => {
     await pressControl('Done');
 
     await chooseMenuAction(/^Regenerate/);
-    await pressControl('Keep my edits');
+    await pressControl('Keep edits');
 
     expect(screen.getByText('My own words')).toBeVisible();
   });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ComponentRef, useEffect, useEffectEvent, useRef } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Appeal } from '../../features/appeals/appeal';
@@ -80,6 +80,15 @@ export const LetterWorkspace = ({
     }
   }, [shouldRegenerate]);
 
+  // An export adds a banner above the letter, which the user has usually scrolled past.
+  const isExported = !!savedVersion?.pdfPath;
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    if (isExported) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [isExported]);
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -109,12 +118,14 @@ export const LetterWorkspace = ({
       {editing.isEditing ? (
         <LetterEditor initialBody={letter.body} onChangeBody={editing.changeBody} />
       ) : (
-        <LetterScrollView>
+        <LetterScrollView ref={scrollRef}>
           <LetterBanners
             appeal={appeal}
             letter={letter}
+            isExported={isExported}
             onRegenerate={regenerateWithToast}
             onReviewAnswers={reviewAnswers}
+            onMarkSubmitted={() => navigation.navigate('MarkSubmitted', { appealId })}
           />
           <EnclosureChecklist enclosures={getEnclosures(appeal)} onToggle={changeEnclosure} />
           <LetterCaption

@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Send from 'lucide-react-native/icons/send';
 import type { Appeal } from '../../features/appeals/appeal';
 import { getFilingDeadline } from '../../features/appeals/deadline';
 import { isOutsideReview } from '../../features/letters/letterLevel';
@@ -11,8 +12,10 @@ import { OutdatedLetterBanner } from './OutdatedLetterBanner';
 type LetterBannersProps = {
   appeal: Appeal;
   letter: LetterText;
+  isExported: boolean;
   onRegenerate: () => void;
   onReviewAnswers: () => void;
+  onMarkSubmitted: () => void;
 };
 
 const isOfficeUnknown = (appeal: Appeal): boolean => {
@@ -23,18 +26,32 @@ const isOfficeUnknown = (appeal: Appeal): boolean => {
 export const LetterBanners = ({
   appeal,
   letter,
+  isExported,
   onRegenerate,
   onReviewAnswers,
-}: LetterBannersProps) => (
-  <>
-    {isLetterOutdated(letter, appeal) && <OutdatedLetterBanner onRegenerate={onRegenerate} />}
-    {isOfficeUnknown(appeal) && (
-      <Banner
-        icon={MapPin}
-        title={t('letters.outsideReview.title')}
-        message={t('letters.outsideReview.message')}
-        actions={[{ label: t('letters.outsideReview.action'), onPress: onReviewAnswers }]}
-      />
-    )}
-  </>
-);
+  onMarkSubmitted,
+}: LetterBannersProps) => {
+  const isOutdated = isLetterOutdated(letter, appeal);
+  const isReadyToSend = isExported && !isOutdated && getFilingDeadline(appeal) !== null;
+  return (
+    <>
+      {isOutdated && <OutdatedLetterBanner onRegenerate={onRegenerate} />}
+      {isReadyToSend && (
+        <Banner
+          icon={Send}
+          title={t('letters.exported.title')}
+          message={t('letters.exported.message')}
+          actions={[{ label: t('letters.exported.action'), onPress: onMarkSubmitted }]}
+        />
+      )}
+      {isOfficeUnknown(appeal) && (
+        <Banner
+          icon={MapPin}
+          title={t('letters.outsideReview.title')}
+          message={t('letters.outsideReview.message')}
+          actions={[{ label: t('letters.outsideReview.action'), onPress: onReviewAnswers }]}
+        />
+      )}
+    </>
+  );
+};

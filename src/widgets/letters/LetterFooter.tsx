@@ -61,5 +61,12 @@ export const LetterFooter = ({
 };
 
 const useStyles = createThemedStyles(colors => ({
-  footer: { gap: spacing.sm, padding: spacing.md, backgroundColor: colors.card },
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    // The paper scrolls under the footer, and has the same color.
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
 }));

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { t } from '../../shared/i18n/translate';
-import { spacing } from '../../shared/theme/metrics';
+import { radius, spacing } from '../../shared/theme/metrics';
+import { createThemedStyles } from '../../shared/theme/useTheme';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Skeleton } from '../../shared/ui/Skeleton';
 import { useDelayedFlag } from '../../shared/ui/useDelayedFlag';
@@ -18,6 +19,7 @@ type LetterPlaceholderProps = { hasFailed: boolean; onRetry: () => void };
 
 /** Takes the letter's place while its body is loading, or after loading failed. */
 export const LetterPlaceholder = ({ hasFailed, onRetry }: LetterPlaceholderProps) => {
+  const styles = useStyles();
   const isSkeletonVisible = useDelayedFlag(!hasFailed);
   return (
     <LetterScrollView>
@@ -49,7 +51,14 @@ export const LetterPlaceholder = ({ hasFailed, onRetry }: LetterPlaceholderProps
   );
 };
 
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.section, padding: spacing.xl },
+const useStyles = createThemedStyles(colors => ({
+  skeleton: {
+    flexGrow: 1,
+    gap: spacing.section,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
+    borderRadius: radius.tile,
+    backgroundColor: colors.card,
+  },
   paragraph: { gap: spacing.md },
-});
+}));

@@ -34,6 +34,7 @@ const openOutdatedAppeal = async (page: Page) => {
   await pressControl(page, 'Edit the denial');
   await fillField(page, 'Reference number', 'PA-50001');
   await pressControl(page, 'Save');
+  await pressControl(page, 'Dismiss');
 };
 
 const letterSteps: Record<string, (page: Page) => Promise<unknown>> = {
@@ -56,6 +57,11 @@ const letterSteps: Record<string, (page: Page) => Promise<unknown>> = {
     await typeLetter(page, 'My own words');
     await pressControl(page, 'Done');
     await chooseMenuAction(page, 'Regenerate the letter');
+  },
+  exported: async page => {
+    await pressControl(page, 'Export PDF');
+    await pressControl(page, 'Done');
+    await page.getByText('Sign it, then send it').waitFor();
   },
   'export-failed': async page => {
     await injectFault(page, 'pdfRenderer', 'renderPdf', 'failed');

@@ -39,7 +39,7 @@ export const letters = {
   checklist: {
     title: 'Papers to send with it',
     explanation: 'Check what you will send. Only checked papers are listed in your letter.',
-    summary_zero: 'None listed yet',
+    summary_zero: 'Choose what to include',
     summary_one: '1 listed in your letter',
     summary_other: '{{count}} listed in your letter',
     tricareRequirement: 'TRICARE requires this with every appeal.',
@@ -58,7 +58,7 @@ export const letters = {
     exportPdf: 'Export PDF',
     regenerate: 'Regenerate the letter',
     regenerateDescription: 'Write it again from your answers, dated today',
-    reviewAnswers: 'Review my answers',
+    reviewAnswers: 'Edit your answers',
   },
   saved: 'Saved as a new version',
   alreadySaved: 'This text is already saved',
@@ -68,7 +68,7 @@ export const letters = {
     message:
       'The letter will be written again from your answers, without the changes you typed. Saved versions are kept.',
     confirm: 'Replace',
-    cancel: 'Keep my edits',
+    cancel: 'Keep edits',
   },
   leaveDialog: {
     title: 'Leave without your edits?',
@@ -76,8 +76,8 @@ export const letters = {
   },
   storedVersion: {
     latest: 'This is your latest saved version.',
-    earlier: 'This is an earlier version. You can still export it.',
-    editAction: 'Edit my letter',
+    earlier: 'You can still export this earlier version.',
+    editAction: 'Edit letter',
     openAction: 'Open my current letter',
   },
   outdated: {
@@ -89,6 +89,11 @@ export const letters = {
     title: 'Check where to send it',
     message: 'This step may go to a different office. Use the address on your latest notice.',
     action: 'Add it to my answers',
+  },
+  exported: {
+    title: 'Sign it, then send it',
+    message: 'Your notice says where it goes. Include any papers that you listed.',
+    action: 'Mark as submitted',
   },
   missing: {
     unseenMessage:
