@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createWizardDriver } from '../support/createWizardDriver';
+import { getDenialCase } from '../support/denialCases';
 import { answerWizard, pressContinue } from './answerWizard';
 import { expect, fillField, openPreview, pressControl, test } from './fixtures';
 
@@ -15,27 +16,13 @@ const startFirstAppeal = async (page: Page) => {
 test('turns a medical-necessity denial into a letter and a deadline on a fresh install', async ({
   page,
 }) => {
+  const denialCase = getDenialCase('wegovy-medical-necessity');
   await openPreview(page);
   await startFirstAppeal(page);
-  await answerWizard(page, {
-    drugName: 'Wegovy',
-    strength: '0.25 mg',
-    insurer: 'Example Health Plan',
-    planType: 'employer',
-    memberId: 'TEST00001',
-    denialDate: '12/1/2026',
-    referenceNo: 'REF-1001',
-    denialReason: 'not_medically_necessary',
-    denialReasonText: 'The records do not show that this drug is medically necessary.',
-    diagnosis: 'Obesity, with high cholesterol and fatty liver.',
-    priorTreatments: 'A paid weight-loss app for 8 months, and an exercise bike.',
-    numbers: 'Weight 221 lb and BMI 34.6 on November 9, 2026.',
-    patientName: 'Dana Example',
-    phone: '202-555-0101',
-  });
+  await answerWizard(page, { ...denialCase, insurer: 'Example Health Plan' });
 
   await pressControl(page, 'Generate letter');
-  await expect(page.getByText(/BMI 34\.6/).filter({ visible: true })).toBeVisible();
+  await expect(page.getByText(denialCase.numbers).filter({ visible: true })).toBeVisible();
   await pressControl(page, 'Back');
 
   await expect(page.getByText('Due May 30, 2027', { exact: true }).last()).toBeVisible();

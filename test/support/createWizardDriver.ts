@@ -4,7 +4,7 @@ import { getFollowOnQuestions } from '../../src/features/letters/followOnQuestio
 import { isOutsideReview } from '../../src/features/letters/letterLevel';
 import type { PlanType } from '../../src/features/plans/plan';
 import { PLAN_TYPE_OPTIONS } from '../../src/features/plans/planTypeOptions';
-import type { QuestionId } from '../../src/features/wizard/questions';
+import { QUESTION_IDS, type QuestionId } from '../../src/features/wizard/questions';
 
 /** What to enter, as typed. An empty string or null leaves its control as it is. */
 const DEFAULT_WIZARD_INPUT = {
@@ -67,7 +67,7 @@ export const createWizardDriver = ({ pressControl, fillField, pressContinue }: C
           return selectOption(input.storedPlan);
         }
         await fillField('Insurer', input.insurer);
-        await pressControl(/^Where your coverage comes from/);
+        await pressControl(/^How you get this plan/);
         return selectOption(planTypeOption.label);
       },
       member: () => fillGivenField('Member ID', input.memberId),
@@ -104,9 +104,8 @@ export const createWizardDriver = ({ pressControl, fillField, pressContinue }: C
     { from = 'prescription', until }: { from?: QuestionId; until?: QuestionId } = {},
   ) => {
     const script = createScript({ ...DEFAULT_WIZARD_INPUT, ...input });
-    const questionIds = Object.keys(script) as QuestionId[];
-    const endIndex = until ? questionIds.indexOf(until) : undefined;
-    for (const questionId of questionIds.slice(questionIds.indexOf(from), endIndex)) {
+    const endIndex = until ? QUESTION_IDS.indexOf(until) : undefined;
+    for (const questionId of QUESTION_IDS.slice(QUESTION_IDS.indexOf(from), endIndex)) {
       const answerQuestion = script[questionId];
       if (answerQuestion) {
         await answerQuestion();

@@ -17,11 +17,16 @@ export type DenialCase = Omit<(typeof caseRows)[number], 'planType' | 'level' | 
 
 export const DENIAL_CASES = caseRows as DenialCase[];
 
-export const buildCaseAppeal = (caseId: string): Appeal => {
+export const getDenialCase = (caseId: string): DenialCase => {
   const denialCase = DENIAL_CASES.find(({ id }) => id === caseId);
   if (!denialCase) {
     throw new Error(`DENIAL_CASES has no case with id ${caseId}`);
   }
+  return denialCase;
+};
+
+export const buildCaseAppeal = (caseId: string): Appeal => {
+  const denialCase = getDenialCase(caseId);
   const { planType, memberId, patientName, phone, diagnosis, priorTreatments, numbers } =
     denialCase;
   return buildAppeal({

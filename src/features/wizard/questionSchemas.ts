@@ -56,7 +56,7 @@ const fieldSchemaFactories = {
   planId: ({ draft, plans, appeal }) =>
     createRecordIdField(draft.id, plans, appeal?.planId, t('wizard.errors.plan')),
   insurer: () => createRequiredLineField(t('wizard.errors.insurer')),
-  planType: () => v.picklist(PLAN_TYPES, t('wizard.errors.planType')),
+  planType: () => v.picklist(PLAN_TYPES, t('plans.editor.planTypeRequired')),
   memberId: () => lineField,
   groupNumber: () => createOptionalField(lineField),
   appealsAddress: () => paragraphField,

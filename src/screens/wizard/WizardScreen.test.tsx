@@ -45,7 +45,7 @@ describe('questions', () => {
 
     await pressControl('Continue');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Choose where your coverage comes from.');
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose how you get this plan.');
   });
 
   it('shows the computed deadline, and says when it has passed', async () => {

@@ -42,6 +42,11 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.tints.error,
   },
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   label: { flex: 1 },
 }));

@@ -140,7 +140,7 @@ export const PlanQuestion = ({ context, canAutoFocus }: QuestionProps) => {
         <>
           <QuestionTextField
             name="insurer"
-            placeholder={t('wizard.fields.insurerPlaceholder')}
+            placeholder={t('plans.editor.insurerPlaceholder')}
             autoFocus={canAutoFocus && values.insurer === ''}
             isLastField
             {...inputPresets.properName}
@@ -148,7 +148,7 @@ export const PlanQuestion = ({ context, canAutoFocus }: QuestionProps) => {
           <FormChoiceField
             control={control}
             name="planType"
-            label={t('wizard.fields.planType')}
+            label={t('plans.editor.planType')}
             presentation="sheet"
             options={PLAN_TYPE_OPTIONS}
           />

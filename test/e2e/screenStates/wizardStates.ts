@@ -34,7 +34,7 @@ export const wizardStates: ScreenState[] = [
   createState('drug-crowded', 'large', openWizard, press(/^Drug, /)),
   createState('drug-extreme', 'extreme', openWizard),
   createFreshState('plan-invalid', answerUntil('plan'), press('Continue')),
-  createFreshState('plan-types', answerUntil('plan'), press(/^Where your coverage comes from/)),
+  createFreshState('plan-types', answerUntil('plan'), press(/^How you get this plan/)),
   createState(
     'plan-typical',
     'sample',
@@ -66,6 +66,8 @@ export const wizardStates: ScreenState[] = [
   createFreshState('prior-treatments', answerUntil('priorTreatments')),
   createFreshState('prescriber', answerUntil('prescriber')),
   createFreshState('follow-on', answerUntil('firstFollowOn')),
+  createFreshState('second-follow-on', answerUntil('secondFollowOn')),
+  createFreshState('numbers', answerUntil('numbers')),
   createFreshState('urgency', answerUntil('urgency')),
   createFreshState(
     'patient-caregiver',

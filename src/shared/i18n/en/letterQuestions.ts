@@ -6,9 +6,9 @@ export const letterQuestions = {
     example: '221 lb and BMI 34.6 on March 9',
   },
   relatedConditions: {
-    prompt: 'What related conditions do you have?',
+    prompt: 'Any other related conditions?',
     label: 'Related conditions',
-    purpose: 'Many plans count other conditions when they decide.',
+    purpose: 'Many plans count other conditions when they decide. Skip any that you already named.',
     example: 'High blood pressure since 2021, and sleep apnea',
   },
   requiredDrugs: {

@@ -3,7 +3,7 @@ export const wizard = {
   reviewTitle: 'Your answers',
   saveAndClose: 'Save and close',
   done: 'Done',
-  saved: 'Saved. You can pick up where you left off.',
+  saved: 'Saved. You can finish later.',
   autosaveFailed: 'Your latest typing could not be saved to this phone yet.',
   progress: 'Step {{step}} of {{stepCount}} · {{name}}',
   example: 'For example: {{example}}',
@@ -19,7 +19,7 @@ export const wizard = {
     prescription: {
       label: 'Drug',
       title: 'Which drug was denied?',
-      purpose: 'Keep your denial notice and insurance card nearby. We save as you go.',
+      purpose: 'Have the notice and insurance card ready. Helping someone? Answer about them.',
     },
     plan: {
       label: 'Plan',
@@ -32,7 +32,7 @@ export const wizard = {
       purpose: 'It’s on your insurance card. The plan uses it to find your file.',
     },
     notice: {
-      label: 'Notice',
+      label: 'Denial notice',
       title: 'What is the date on your denial notice?',
       purpose: 'We count your deadline from this date.',
     },
@@ -44,10 +44,10 @@ export const wizard = {
     reason: {
       label: 'Reason',
       title: 'Why did your plan say no?',
-      purpose: 'Pick the closest match to your denial notice.',
+      purpose: 'Pick the closest match to your notice, or “Something else” at the end.',
     },
     reasonText: {
-      label: 'The notice’s words',
+      label: 'The reason on your notice',
       title: 'What does the notice say?',
       purpose: 'Copy the sentence that gives the reason. Your letter will quote it.',
     },
@@ -64,7 +64,7 @@ export const wizard = {
     diagnosis: {
       label: 'Diagnosis',
       title: 'What is this drug treating?',
-      purpose: 'Your own words are fine. If you’re helping someone, answer about them.',
+      purpose: 'Name each condition. Your own words are fine.',
     },
     priorTreatments: {
       label: 'Prior treatments',
@@ -79,7 +79,8 @@ export const wizard = {
     numbers: {
       label: 'Numbers',
       title: 'Any numbers you’d like to add?',
-      purpose: 'Reviewers look for dated results, such as weight, BMI or A1C.',
+      purpose:
+        'Reviewers look for dated results, such as weight, BMI or A1C. Skip any that you already gave.',
     },
     urgency: {
       label: 'Review speed',
@@ -99,8 +100,6 @@ export const wizard = {
   },
   fields: {
     insurer: 'Insurer',
-    insurerPlaceholder: 'As on your card',
-    planType: 'Where your coverage comes from',
     memberId: 'Member ID',
     groupNumber: 'Group number',
     appealsAddress: 'Appeals address',
@@ -124,7 +123,8 @@ export const wizard = {
     patientName: 'Patient’s name',
     birthDate: 'Birth date',
     hasRepresentative: 'I’m writing for someone else',
-    hasRepresentativeHint: 'The letter will come from you, on their behalf.',
+    hasRepresentativeHint:
+      'The letter will come from you. The plan may need a signed form that names you.',
     representativeName: 'Your name',
     relationship: 'Your relationship to the patient',
     phone: 'Phone',
@@ -156,7 +156,7 @@ export const wizard = {
   noNotice: {
     title: 'No written denial?',
     message:
-      'A no at the pharmacy, an expired approval or a letter about drug list changes is not a denial yet. Your prescriber can ask the plan for a decision.',
+      'A refusal at the pharmacy, an expired approval or a drug list change isn’t a denial yet. Your prescriber can ask the plan for a decision.',
     action: 'Add a follow-up instead',
     followUpTitle: 'Ask my prescriber to request a new authorization',
   },
@@ -216,7 +216,6 @@ export const wizard = {
     drugName: 'Enter the name of the drug.',
     plan: 'Choose the plan that denied it.',
     insurer: 'Enter the name of your insurer or Medicaid program.',
-    planType: 'Choose where your coverage comes from.',
     reason: 'Choose the closest reason, or “Something else”.',
     deadlineTooEarly: 'The deadline must come after the date on your notice.',
     deadlineTooLate: 'The deadline can be at most {{dayCount}} days after the date on your notice.',
