@@ -21,7 +21,7 @@ export const plans = {
     newTitle: 'New plan',
     editTitle: 'Edit plan',
     insurer: 'Insurer',
-    insurerPlaceholder: 'The company name on your card',
+    insurerPlaceholder: 'As on your card',
     insurerRequired: 'Enter the name of your insurer.',
     planType: 'How you get this plan',
     planTypeHint: 'This sets how many days you usually have to appeal.',
