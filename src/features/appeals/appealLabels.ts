@@ -1,5 +1,6 @@
 import { t } from '../../shared/i18n/translate';
 import type { Tone } from '../../shared/theme/colors';
+import type { PlanType } from '../plans/plan';
 import type { AppealLevel, AppealStatus, DenialReason, SubmitMethod } from './appeal';
 
 const statusTones: Record<AppealStatus, Tone> = {
@@ -29,8 +30,10 @@ export const getReasonDescription = (reason: DenialReason): string =>
 
 export const getLevelLabel = (level: AppealLevel): string => t(`appeals.levels.${level}.label`);
 
-export const getLevelDescription = (level: AppealLevel): string =>
-  t(`appeals.levels.${level}.description`);
+export const getLevelDescription = (level: AppealLevel, planType: PlanType | null): string =>
+  planType === 'medicare_part_d' && level !== 'second_appeal'
+    ? t(`appeals.partDLevelDescriptions.${level}`)
+    : t(`appeals.levels.${level}.description`);
 
 export const getMethodLabel = (method: SubmitMethod): string =>
   t(`appeals.methods.${method}.label`);

@@ -57,7 +57,7 @@ export const isDeadlinePassed = (appeal: Appeal, today: CalendarDate): boolean =
 
 type Period = { days: number } | { months: number };
 
-// Part D's second appeal is its independent review, so users may choose either name for it.
+// Part D's second appeal is its independent review, so both levels have its window.
 const nextLevelWindows: Partial<Record<PlanType, Partial<Record<AppealLevel, Period>>>> = {
   employer: { external_review: { months: 4 } },
   marketplace: { external_review: { months: 4 } },

@@ -31,3 +31,11 @@ it('treats a fee-for-service first_appeal as a denied hearing', () => {
   };
   expect(getEscalationLevels({ ...deniedAppeal, planSnapshot })).toEqual(['external_review']);
 });
+
+it('does not offer second_appeal in Medicare Part D', () => {
+  const planSnapshot = { ...deniedAppeal.planSnapshot, planType: 'medicare_part_d' as const };
+  expect(getEscalationLevels({ ...deniedAppeal, planSnapshot })).toEqual([
+    'external_review',
+    'hearing',
+  ]);
+});

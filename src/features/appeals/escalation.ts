@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../shared/calendarDate';
 import { getLetterLevel, isOutsideReview } from '../letters/letterLevel';
+import type { PlanType } from '../plans/plan';
 import { type Appeal, APPEAL_LEVELS, type AppealLevel } from './appeal';
 import { calculateNextLevelDeadline } from './deadline';
 import type { MoveFields } from './statusChange';
@@ -10,13 +11,17 @@ export const getContestedDecision = (appeal: Appeal): { level: AppealLevel; date
     ? { level: appeal.escalation.priorLevel, date: appeal.escalation.priorDecisionDate }
     : { level: appeal.level, date: appeal.decisionDate ?? appeal.denialDate };
 
+/** In Part D the plan decides once, and the second appeal is the external review. */
+export const getPlanLevels = (planType: PlanType | null): AppealLevel[] =>
+  APPEAL_LEVELS.filter(level => level !== 'second_appeal' || planType !== 'medicare_part_d');
+
 /** Never includes the contested level, whose letter has already been denied. */
 export const getEscalationLevels = (appeal: Appeal): AppealLevel[] => {
   const contestedLevel = getLetterLevel({ ...appeal, level: getContestedDecision(appeal).level });
-  const outsideLevels = APPEAL_LEVELS.filter(
-    level => isOutsideReview(level) && level !== contestedLevel,
+  return getPlanLevels(appeal.planSnapshot.planType).filter(
+    level =>
+      level !== contestedLevel && (isOutsideReview(level) || contestedLevel === 'first_appeal'),
   );
-  return contestedLevel === 'first_appeal' ? ['second_appeal', ...outsideLevels] : outsideLevels;
 };
 
 /**

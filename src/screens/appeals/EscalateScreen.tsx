@@ -71,7 +71,7 @@ const EscalateForm = ({ appeal, locale }: AppealFormProps) => {
           options={getEscalationLevels(appeal).map(level => ({
             value: level,
             label: getLevelLabel(level),
-            description: getLevelDescription(level),
+            description: getLevelDescription(level, appeal.planSnapshot.planType),
           }))}
           value={levelField.value}
           onChange={selectLevel}

@@ -1,10 +1,11 @@
-import { APPEAL_LEVELS, DENIAL_REASONS } from '../../features/appeals/appeal';
+import { DENIAL_REASONS } from '../../features/appeals/appeal';
 import {
   getLevelDescription,
   getLevelLabel,
   getReasonDescription,
   getReasonLabel,
 } from '../../features/appeals/appealLabels';
+import { getPlanLevels } from '../../features/appeals/escalation';
 import { t } from '../../shared/i18n/translate';
 import { FormDateField } from '../../shared/ui/form/formFields';
 import { inputPresets } from '../../shared/ui/form/inputPresets';
@@ -38,14 +39,14 @@ export const NoticeQuestion = ({ context: { appeal, locale, today } }: QuestionP
   );
 };
 
-export const LevelQuestion = () => (
+export const LevelQuestion = ({ context: { planType } }: QuestionProps) => (
   <OptionCardsField
     name="level"
     label={t('wizard.questions.level.label')}
-    options={APPEAL_LEVELS.map(level => ({
+    options={getPlanLevels(planType).map(level => ({
       value: level,
       label: getLevelLabel(level),
-      description: getLevelDescription(level),
+      description: getLevelDescription(level, planType),
     }))}
   />
 );

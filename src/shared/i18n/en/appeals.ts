@@ -81,6 +81,11 @@ export const appeals = {
     },
     hearing: { label: 'Hearing', description: 'Your notice may say “fair hearing”' },
   },
+  partDLevelDescriptions: {
+    first_appeal: 'Your notice may say “redetermination”',
+    external_review: 'The second appeal. Your notice may say “reconsideration”',
+    hearing: 'With a judge, after the external review',
+  },
   methods: {
     mail: { label: 'Mail', phrase: 'By mail' },
     fax: { label: 'Fax', phrase: 'By fax' },
@@ -120,7 +125,7 @@ export const appeals = {
     },
     unfinished: {
       title: 'You started an appeal',
-      message: 'Your answers are saved. Its deadline isn’t tracked until you confirm it.',
+      message: 'Your answers are saved. We’ll track the deadline once you confirm it.',
       action: 'Continue where you left off',
     },
   },
