@@ -22,3 +22,11 @@ it('omits the countdown of a submitted appeal whose level has no decision time',
     countdown: undefined,
   });
 });
+
+it.each([
+  ['2027-02-04', 'Answer due Feb 4'],
+  ['2027-02-05', 'Answer was due Feb 4'],
+])('on %s labels answer date 2027-02-04 as "%s"', (today, expected) => {
+  const appeal = buildAppeal({ status: 'submitted', submittedAt: '2027-01-05' });
+  expect(describeStanding(appeal, undefined, today).countdown?.dueLabel).toBe(expected);
+});

@@ -69,6 +69,7 @@ const describeSubmission = (
 ): AppealStanding => {
   const { submitMethod } = getCurrentSubmission(appeal);
   const answerDue = calculateAnswerDue(appeal, submittedAt);
+  const isAnswerLate = answerDue !== null && answerDue.date < today;
   const elapsedDays = countDaysBetween(submittedAt, today);
   return {
     headline:
@@ -77,11 +78,11 @@ const describeSubmission = (
         : t('appeals.standing.sentDaysAgo', { count: elapsedDays }),
     countdown: answerDue
       ? {
-          dueLabel: t('appeals.standing.answerDue', {
+          dueLabel: t(`appeals.standing.${isAnswerLate ? 'answerWasDue' : 'answerDue'}`, {
             date: formatDate(answerDue.date, 'monthDay'),
           }),
           elapsedFraction: calculateElapsedFraction(submittedAt, answerDue.date, today),
-          tone: answerDue.date < today ? 'warning' : 'review',
+          tone: isAnswerLate ? 'warning' : 'review',
         }
       : undefined,
     caption: joinDetails(

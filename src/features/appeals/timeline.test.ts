@@ -69,3 +69,23 @@ it('keeps a backdated move after the moves that preceded it', async () => {
   );
   expect(getTitles(store)).toEqual(['Draft started', 'Ready to send', 'Submitted']);
 });
+
+it('orders a call after a backdated move when both predate the draft', async () => {
+  const { store } = await createAppealStore({ status: 'ready' });
+  await store.dispatch(
+    submitAppeal(
+      APPEAL_ID,
+      { submittedAt: '2026-12-01', submitMethod: 'fax', confirmationNumber: null },
+      false,
+    ),
+  );
+  await store.dispatch(
+    addCallLog(APPEAL_ID, {
+      callDate: '2026-12-01',
+      contactName: 'Denise',
+      referenceNo: '',
+      summary: 'The fax arrived.',
+    }),
+  );
+  expect(getTitles(store).slice(-2)).toEqual(['Submitted', 'Call with Denise']);
+});

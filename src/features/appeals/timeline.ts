@@ -95,7 +95,8 @@ const compareEntries = (left: TimelineEntry, right: TimelineEntry): number =>
 
 /**
  * Returns one appeal's events, oldest first. Status changes keep their order even when one is
- * backdated, so that the last of them is the current status. Calls are placed among them by date.
+ * backdated, so that the last of them is the current status. A call follows the last entry that is
+ * not later than it.
  */
 export const buildTimeline = (
   appeal: Appeal,
@@ -115,8 +116,8 @@ export const buildTimeline = (
     ...buildStatusEntries(appeal, history),
   ];
   for (const callEntry of calls.map(buildCallEntry)) {
-    const laterIndex = entries.findIndex(entry => compareEntries(entry, callEntry) > 0);
-    entries.splice(laterIndex === -1 ? entries.length : laterIndex, 0, callEntry);
+    const precedesCall = entries.map(entry => compareEntries(entry, callEntry) <= 0);
+    entries.splice(precedesCall.lastIndexOf(true) + 1, 0, callEntry);
   }
   return entries;
 };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { type AppealFixture, buildAppealDataset } from '../../../test/support/createAppealStore';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/support/renderApp';
@@ -101,11 +101,19 @@ describe('approval', () => {
 describe('call log', () => {
   const logCall = async () => {
     await openAppeal({ status: 'submitted' });
-    await pressControl(/^Log a call/);
+    await pressControl(/Keep who you spoke to/);
     await fillField('Who you spoke to', 'Denise');
     await fillField('What was said', 'The fax arrived.');
     await pressControl('Save');
   };
+
+  it('opens from the next step of a submitted appeal', async () => {
+    await openAppeal({ status: 'submitted' });
+    const [nextStepAction] = screen.getAllByRole('button', { name: 'Log a call' });
+    fireEvent.press(nextStepAction);
+    await advanceTime();
+    expect(screen.getByLabelText('What was said')).toBeOnTheScreen();
+  });
 
   it('shows an edited call in the timeline', async () => {
     await logCall();

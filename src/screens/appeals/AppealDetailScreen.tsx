@@ -94,7 +94,11 @@ const AppealDetail = ({ appeal }: AppealDetailProps) => {
               message={t('appeals.detail.overdueMessage')}
             />
           )}
-          <NextStepBanner step={actions.nextStep} planType={appeal.planSnapshot.planType} />
+          <NextStepBanner
+            step={actions.nextStep}
+            planType={appeal.planSnapshot.planType}
+            onLogCall={() => actions.openCallLog()}
+          />
           {isOpen && <ReminderBanner />}
         </View>
 

@@ -6,12 +6,17 @@ import { spacing } from '../../shared/theme/metrics';
 import { useIsLargeText } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { DrugTile } from '../../shared/ui/DrugTile';
+import { useIsRowCramped } from '../../shared/ui/useIsRowCramped';
 
 type AppealIdentityProps = { appeal: Appeal; trailing?: ReactNode };
 
 /** The drug, insurer and reference number. */
 export const AppealIdentity = ({ appeal, trailing }: AppealIdentityProps) => {
   const isLargeText = useIsLargeText();
+  const isRowCramped = useIsRowCramped();
+  const details = [appeal.planSnapshot.insurer, appeal.referenceNo];
+  // In a narrow column, a shared line would wrap at a hyphen inside referenceNo.
+  const isColumnNarrow = isLargeText || (isRowCramped && !!trailing);
   return (
     <View style={isLargeText ? styles.stack : styles.row}>
       <View style={[styles.row, !isLargeText && styles.flexible]}>
@@ -21,7 +26,7 @@ export const AppealIdentity = ({ appeal, trailing }: AppealIdentityProps) => {
             {appeal.drugNameSnapshot}
           </AppText>
           <AppText variant="caption" color="neutral" numberOfLines={2}>
-            {joinDetails(appeal.planSnapshot.insurer, appeal.referenceNo)}
+            {isColumnNarrow ? details.filter(Boolean).join('\n') : joinDetails(...details)}
           </AppText>
         </View>
       </View>

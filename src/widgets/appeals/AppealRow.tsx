@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { type Appeal, getCurrentSubmission } from '../../features/appeals/appeal';
 import { getReasonTerm } from '../../features/appeals/appealLabels';
 import { getFilingDeadline, isDeadlinePassed } from '../../features/appeals/deadline';
+import { getDueStatus } from '../../features/deadlines/dueStatus';
 import { type CalendarDate, formatDate } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
@@ -18,6 +19,9 @@ const describeDate = (appeal: Appeal): string => {
   if (deadline) {
     return t('appeals.due', { date: formatDate(deadline) });
   }
+  if (appeal.status === 'denied' && appeal.decisionDate) {
+    return t('appeals.deniedOn', { date: formatDate(appeal.decisionDate) });
+  }
   return submittedAt
     ? t('appeals.standing.sentOn', { date: formatDate(submittedAt) })
     : t('appeals.deniedOn', { date: formatDate(appeal.denialDate) });
@@ -26,7 +30,7 @@ const describeDate = (appeal: Appeal): string => {
 type AppealRowProps = {
   appeal: Appeal;
   today: CalendarDate;
-  /** Adds a line with the deadline, or with the date of sending. */
+  /** Adds a line with the deadline, or the date of sending or denial, and marks a near deadline. */
   hasDate?: boolean;
   onPress: (appealId: string) => void;
 };
@@ -35,6 +39,8 @@ export const AppealRow = memo(({ appeal, today, hasDate, onPress }: AppealRowPro
   // ListRow moves its trailing content under the title when text is large.
   const alignItems = useIsLargeText() ? 'flex-start' : 'flex-end';
   const reasonTerm = getReasonTerm(appeal.denialReason);
+  const deadline = getFilingDeadline(appeal);
+  const dueStatus = hasDate && deadline ? getDueStatus(deadline, today) : null;
   return (
     <ListRow
       title={appeal.drugNameSnapshot}
@@ -46,6 +52,11 @@ export const AppealRow = memo(({ appeal, today, hasDate, onPress }: AppealRowPro
           {isDeadlinePassed(appeal, today) && (
             <AppText variant="chip" color="error">
               {t('appeals.deadlinePassed')}
+            </AppText>
+          )}
+          {dueStatus?.tone === 'warning' && (
+            <AppText variant="chip" color="warning">
+              {dueStatus.label}
             </AppText>
           )}
         </View>

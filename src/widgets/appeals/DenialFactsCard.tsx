@@ -31,7 +31,7 @@ const Fact = ({ label, value, detail }: FactProps) =>
 type DenialFactsCardProps = { appeal: Appeal };
 
 export const DenialFactsCard = ({ appeal }: DenialFactsCardProps) => {
-  const { denialReason, planSnapshot: plan } = appeal;
+  const { answers, denialReason, planSnapshot: plan } = appeal;
   const recipient = getRecipient(appeal);
   return (
     <Card style={styles.card}>
@@ -42,7 +42,7 @@ export const DenialFactsCard = ({ appeal }: DenialFactsCardProps) => {
       />
       <Fact label={t('appeals.facts.reasonText')} value={appeal.denialReasonText} />
       <EqualRow>
-        <Fact label={t('appeals.facts.denialDate')} value={formatDate(appeal.denialDate)} />
+        <Fact label={t('appeals.denial.date')} value={formatDate(appeal.denialDate)} />
         <Fact
           label={t(appeal.escalation ? 'appeals.facts.originalDeadline' : 'appeals.facts.deadline')}
           value={formatDate(appeal.deadline)}
@@ -54,6 +54,9 @@ export const DenialFactsCard = ({ appeal }: DenialFactsCardProps) => {
         )}
         {!!plan.memberId && <Fact label={t('appeals.facts.memberId')} value={plan.memberId} />}
       </EqualRow>
+      {answers.representative && (
+        <Fact label={t('appeals.facts.patient')} value={answers.patientName} />
+      )}
       <Fact
         label={t('appeals.facts.plan')}
         value={joinDetails(plan.insurer, plan.planName)}

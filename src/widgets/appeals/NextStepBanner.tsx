@@ -26,9 +26,9 @@ const stepIcons: Record<NextStep, LucideIcon> = {
   reopen: RotateCcw,
 };
 
-type NextStepBannerProps = { step: NextStep; planType: PlanType };
+type NextStepBannerProps = { step: NextStep; planType: PlanType; onLogCall: () => void };
 
-export const NextStepBanner = ({ step, planType }: NextStepBannerProps) => (
+export const NextStepBanner = ({ step, planType, onLogCall }: NextStepBannerProps) => (
   <Banner
     icon={stepIcons[step]}
     title={t(`appeals.nextSteps.${step}.title`)}
@@ -36,6 +36,9 @@ export const NextStepBanner = ({ step, planType }: NextStepBannerProps) => (
       step === 'sendLetter' && planType === 'medicare_part_d'
         ? t('appeals.nextSteps.sendLetter.partDMessage')
         : t(`appeals.nextSteps.${step}.message`)
+    }
+    actions={
+      step === 'awaitDecision' ? [{ label: t('appeals.actions.logCall'), onPress: onLogCall }] : []
     }
   />
 );

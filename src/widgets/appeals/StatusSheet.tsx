@@ -30,7 +30,7 @@ type StatusSheetProps = {
 
 export const StatusSheet = ({ appeal, onSelect, onClose }: StatusSheetProps) => (
   <ActionSheet
-    title={t('appeals.actions.changeStatus')}
+    title={t('appeals.detail.statusQuestion')}
     actions={getAvailableMoves(appeal).map(target => ({
       label: getStatusLabel(target),
       description: t(`appeals.moves.${target}.description`),

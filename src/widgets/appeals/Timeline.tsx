@@ -56,7 +56,9 @@ const TimelineRow = ({ entry, isCurrent, isLast, onOpenCall }: TimelineRowProps)
   return isCall ? (
     <Touchable onPress={() => onOpenCall(entry.id)} style={styles.row}>
       {content}
-      <Icon icon={ChevronRight} size={20} />
+      <View style={[styles.marker, { height: titleHeight }]}>
+        <Icon icon={ChevronRight} size={20} />
+      </View>
     </Touchable>
   ) : (
     <View accessible style={styles.row}>

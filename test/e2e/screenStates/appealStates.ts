@@ -48,6 +48,31 @@ const openDenied = [openUnderReview, (page: Page) => markDenied(page, '1/8/2027'
 const openEscalated = [...openDenied, (page: Page) => escalateAppeal(page, 'External review')];
 const closeWizard = [press('Save and close'), press('Dismiss')];
 
+const openPartDReady = [
+  press('I understand'),
+  openAppealsTab,
+  press('New appeal'),
+  (page: Page) => answerWizard(page, { planType: 'medicare_part_d' }),
+  press('Generate letter'),
+  press('Save version'),
+  press('Dismiss'),
+  press('Back'),
+];
+const openPartDSubmitted = [
+  ...openPartDReady,
+  (page: Page) => markSubmitted(page, 'Fax', '12/28/2026'),
+];
+
+const deferWrites: Step = page =>
+  page.evaluate(() => {
+    const { database } = window.previewServices!;
+    const { executeBatch } = database;
+    const resumed = new Promise(resolve => window.addEventListener('resume-writes', resolve));
+    database.executeBatch = statements => resumed.then(() => executeBatch(statements));
+  });
+const resumeWrites: Step = page =>
+  page.evaluate(() => window.dispatchEvent(new Event('resume-writes')));
+
 const EMPTY = { scenario: 'empty' };
 const EXTREME = { scenario: 'extreme' };
 
@@ -95,6 +120,7 @@ export const appealStates: ScreenState[] = [
   defineState('detail-timeline', [openUnderReview, scrollTo('Timeline')]),
   defineState('detail-facts', [openUnderReview, scrollTo('Calls and messages')]),
   defineState('detail-facts-extreme', [openReady, scrollTo('The denial')], EXTREME),
+  defineState('detail-answer-late', openPartDSubmitted, EMPTY),
   defineState('detail-denied', openDenied),
   defineState('detail-escalated', openEscalated),
   defineState('detail-escalation-sent', [...openEscalated, page => markSubmitted(page, 'Mail')]),
@@ -110,6 +136,20 @@ export const appealStates: ScreenState[] = [
     pickAction('Undo'),
     press('Undo'),
     scrollTo('Timeline'),
+  ]),
+  // Deletion closes appeal detail, unless a form with unsaved text blocks the navigation.
+  defineState('detail-missing', [
+    openReady,
+    deferWrites,
+    pickAction('Delete appeal'),
+    press('Delete'),
+    press(/^Log a call/),
+    fill('What was said', 'The fax arrived.'),
+    resumeWrites,
+    press('Keep editing'),
+    press('Dismiss'),
+    press('Back'),
+    press('Discard'),
   ]),
 
   defineState('menu', [openUnderReview, press('More actions')]),
@@ -136,11 +176,25 @@ export const appealStates: ScreenState[] = [
   defineState('submit-correction', [openUnderReview, pickAction('Edit how it was sent')]),
   defineState('deny', [openUnderReview, pickStatus('Denied')]),
   defineState('approve', [openUnderReview, pickStatus('Approved')]),
+  defineState('approve-no-prescription', [
+    press('Prescriptions', 'tab'),
+    press(/^Wegovy/),
+    press('Delete prescription'),
+    press('Delete'),
+    press('Dismiss'),
+    openUnderReview,
+    pickStatus('Approved'),
+  ]),
   defineState('escalate', [
     ...openDenied,
     press('Appeal again'),
     press(/^External review/, 'radio'),
   ]),
+  defineState(
+    'escalate-part-d',
+    [...openPartDSubmitted, page => markDenied(page, '1/5/2027'), press('Appeal again')],
+    EMPTY,
+  ),
   defineState('escalate-invalid', [...openDenied, press('Appeal again'), press('Save')]),
   defineState('denial-editor', [openReady, press('Edit the denial')]),
   defineState('denial-editor-passed', [

@@ -6,6 +6,7 @@ export const appealDetail = {
     noFollowUps: 'No follow-ups yet',
     noFollowUpsMessage: 'Add one to be reminded of a call or a form.',
     timeline: 'Timeline',
+    statusQuestion: 'Where does it stand?',
     contact: 'Calls and messages',
     denial: 'The denial',
     overdueTitle: 'You can still send it',
@@ -28,9 +29,10 @@ export const appealDetail = {
     sentDaysAgo_other: 'Sent {{count, number}} days ago',
     sentOn: 'Sent {{date}}',
     answerDue: 'Answer due {{date}}',
+    answerWasDue: 'Answer was due {{date}}',
     approved: 'Your appeal was approved',
     denied: 'This appeal was denied',
-    withdrawn: 'You closed this appeal',
+    withdrawn: 'You withdrew this appeal',
     lastDenial: 'Last denial {{date}}',
     approvedThrough: 'Through {{date}}',
     authorization: 'Authorization {{authorizationNumber}}',
@@ -66,12 +68,13 @@ export const appealDetail = {
     },
     awaitDecision: {
       title: 'Next: watch for the answer',
-      message: 'If you hear nothing, call to ask where it stands, and log the call here.',
+      message: 'If you hear nothing, call and ask.',
       action: 'Record the answer',
     },
     escalate: {
       title: 'Next: decide whether to appeal again',
-      message: 'The decision notice says which step comes next and how long you have.',
+      message:
+        'The decision notice names the next step and its deadline. Add them here to get reminders.',
       action: 'Appeal again',
     },
     buildNextLetter: {
@@ -96,7 +99,7 @@ export const appealDetail = {
     },
     reopen: {
       title: 'Nothing more to do',
-      message: 'It sends no more reminders. If you change your mind, you can reopen it.',
+      message: 'Its reminders have stopped. If you change your mind, you can reopen it.',
       action: 'Reopen this appeal',
     },
   },
@@ -130,7 +133,7 @@ export const appealDetail = {
     approved: { description: 'The answer is yes' },
     denied: { description: 'The answer is no' },
     escalated: { description: 'You’re taking it to the next step' },
-    withdrawn: { description: 'You’re not going on with it' },
+    withdrawn: { description: 'You’re stopping this appeal' },
   },
   letters: {
     version: 'Version {{version}}',
@@ -141,7 +144,7 @@ export const appealDetail = {
   facts: {
     reason: 'Reason',
     reasonText: 'What the notice says',
-    denialDate: 'Denied on',
+    patient: 'Patient',
     deadline: 'Deadline',
     originalDeadline: 'Original deadline',
     plan: 'Plan',
