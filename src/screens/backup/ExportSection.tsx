@@ -19,7 +19,12 @@ import { useAsyncAction } from '../../shared/ui/useAsyncAction';
 import { BackupStatus } from '../../widgets/backup/BackupStatus';
 import { useProgressOverlay } from './useProgressOverlay';
 
-export const ExportSection = () => {
+type ExportSectionProps = {
+  /** True when the screen already has a primary button. */
+  isSecondary?: boolean;
+};
+
+export const ExportSection = ({ isSecondary }: ExportSectionProps) => {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { lastBackupAt, firstChangeSinceBackupAt } = useAppSelector(selectSettings);
@@ -55,6 +60,7 @@ export const ExportSection = () => {
         <Button
           label={t('backup.export.saveAs')}
           icon={Download}
+          variant={isSecondary ? 'tinted' : 'primary'}
           onPress={() => exportBackup('saveAs')}
         />
         <Button

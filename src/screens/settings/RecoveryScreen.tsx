@@ -31,7 +31,7 @@ export const RecoveryScreen = ({ cause, onRetry, onRecordsReplaced }: RecoveryPr
           message={t(`settings.recovery.${cause}.message`)}
           actions={[{ label: t('common.actions.retry'), onPress: onRetry }]}
         />
-        {cause === 'render' && <ExportSection />}
+        {cause === 'render' && <ExportSection isSecondary />}
         <SectionHeader title={t('settings.recovery.otherOptions')} />
         <Card hasRows>
           <RestoreRow onPress={chooseBackup} />

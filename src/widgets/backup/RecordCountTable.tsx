@@ -35,7 +35,7 @@ export const RecordCountTable = ({ backupRecords, phoneRecords }: RecordCountTab
           phoneCount === undefined
             ? t('backup.restore.countSummary', { name, backupCount })
             : t('backup.restore.countComparison', { name, backupCount, phoneCount });
-        return isLargeText ? (
+        return isLargeText && phoneRecords ? (
           <AppText key={table}>{summary}</AppText>
         ) : (
           <View key={table} accessible role="group" aria-label={summary} style={styles.row}>
@@ -45,7 +45,7 @@ export const RecordCountTable = ({ backupRecords, phoneRecords }: RecordCountTab
                 {t('backup.restore.rowCount', { rowCount: phoneCount })}
               </AppText>
             )}
-            <AppText variant="value" style={styles.count}>
+            <AppText variant="value" style={phoneRecords && styles.count}>
               {t('backup.restore.rowCount', { rowCount: backupCount })}
             </AppText>
           </View>

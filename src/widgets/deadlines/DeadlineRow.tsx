@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { DeadlineItem } from '../../features/deadlines/deadlineItem';
 import {
   getDeadlineStatus,
@@ -8,18 +9,24 @@ import type { CalendarDate } from '../../shared/calendarDate';
 import { AppText } from '../../shared/ui/AppText';
 import { DateTile } from '../../shared/ui/DateTile';
 import { ListRow } from '../../shared/ui/ListRow';
+import { useIsRowCramped } from '../../shared/ui/useIsRowCramped';
 
 type DeadlineRowProps = { item: DeadlineItem; today: CalendarDate; onPress: () => void };
 
 export const DeadlineRow = ({ item, today, onPress }: DeadlineRowProps) => {
   const { label, tone } = getDeadlineStatus(item, today);
+  const isCramped = useIsRowCramped();
   return (
     <ListRow
       title={getDeadlineTitle(item)}
       subtitle={getDeadlineSubtitle(item, today)}
       leading={<DateTile date={item.date} tone={tone} />}
       trailing={
-        <AppText variant="chip" color={tone === 'accent' ? 'neutral' : tone}>
+        <AppText
+          variant="chip"
+          color={tone === 'accent' ? 'neutral' : tone}
+          style={isCramped && styles.crampedStatus}
+        >
           {label}
         </AppText>
       }
@@ -27,3 +34,6 @@ export const DeadlineRow = ({ item, today, onPress }: DeadlineRowProps) => {
     />
   );
 };
+
+// A long status wraps, which leaves the width to the title.
+const styles = StyleSheet.create({ crampedStatus: { maxWidth: 84, textAlign: 'right' } });

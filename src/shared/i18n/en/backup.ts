@@ -6,12 +6,12 @@ export const backup = {
     onlyCopy:
       'Your records stay out of cloud backups. A backup file is how you move them to a new phone.',
     changed: 'You have made changes since then.',
-    current: 'Your records have not changed since then.',
+    current: 'Nothing has changed since then.',
   },
   empty: {
     title: 'Moving from another phone?',
     message:
-      'On your old phone, open Settings in CoverTrail, then Backup and restore. Share a backup with this phone, and choose that file here.',
+      'In CoverTrail on your old phone, share a backup from Settings. Then choose that file here.',
     action: 'Choose a backup file',
   },
   export: {
@@ -21,7 +21,7 @@ export const backup = {
     shareSheet: 'Share a backup',
     progress: 'Making your backup',
     done: 'Backup made',
-    failed: 'The backup could not be made. Your records are unchanged. Please try again.',
+    failed: 'The backup could not be made. Please try again.',
     dateNotSaved: 'Your backup was made, but its date could not be saved on this phone.',
     tooLarge:
       'Your records are over the {{maxMegabytes}} MB that a backup can hold. Delete some old appeals and try again.',
