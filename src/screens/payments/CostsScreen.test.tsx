@@ -118,6 +118,15 @@ it('opens By prescription on the newest year that has a payment', async () => {
   expect(screen.getByText('Paid in 2026')).toBeOnTheScreen();
 });
 
+it('shows the year of a run-out date in an earlier year', async () => {
+  await openCosts(['2026-07-29', 2500]);
+  await pressControl('By prescription', 'tab');
+
+  await pressControl(/Zepbound/);
+
+  expect(screen.getByText('Aug 26, 2026')).toBeOnTheScreen();
+});
+
 describe('statement', () => {
   const openStatementSheet = async () => {
     const services = await openCosts(['2026-12-05', 44_900]);

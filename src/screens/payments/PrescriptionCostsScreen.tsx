@@ -11,7 +11,11 @@ import {
 } from '../../features/payments/paymentTotals';
 import { formatPrescriptionLabel } from '../../features/prescriptions/prescriptionLabel';
 import { useAppSelector } from '../../features/store/hooks';
-import { selectMoneyFormatter, selectPrescriptionsById } from '../../features/store/selectors';
+import {
+  selectMoneyFormatter,
+  selectPrescriptionsById,
+  selectToday,
+} from '../../features/store/selectors';
 import { t } from '../../shared/i18n/translate';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { joinDetails } from '../../shared/text';
@@ -32,6 +36,7 @@ export const PrescriptionCostsScreen = ({
   const payments = useAppSelector(selectPaymentsByPrescriptionId).get(prescriptionId) ?? [];
   const supply = useAppSelector(selectSupplyByPrescriptionId).get(prescriptionId);
   const money = useAppSelector(selectMoneyFormatter);
+  const today = useAppSelector(selectToday);
   const insights = calculateCostInsights(payments);
   return (
     <Screen>
@@ -51,7 +56,7 @@ export const PrescriptionCostsScreen = ({
       <CardList
         header={
           insights ? (
-            <CostInsightCards insights={insights} supply={supply} money={money} />
+            <CostInsightCards insights={insights} supply={supply} today={today} money={money} />
           ) : undefined
         }
         sections={[...groupByYear(sortNewestFirst(payments))].map(([year, yearPayments]) => ({

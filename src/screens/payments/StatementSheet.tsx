@@ -73,7 +73,7 @@ export const StatementSheet = ({ year, onClose }: StatementSheetProps) => {
 };
 
 const styles = StyleSheet.create({
-  total: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  total: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,7 +7,7 @@ import type {
 } from '../../features/payments/costInsights';
 import type { Supply } from '../../features/payments/supply';
 import type { MoneyFormatter } from '../../features/store/selectors';
-import { formatDate } from '../../shared/calendarDate';
+import { type CalendarDate, formatDate, getCalendarYear } from '../../shared/calendarDate';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
 import { Banner } from '../../shared/ui/Banner';
@@ -19,9 +19,18 @@ import { SectionHeader } from '../../shared/ui/SectionHeader';
 import { AmountRow } from './AmountRow';
 import { SpendingFigure } from './SpendingFigure';
 
-type CostInsightCardsProps = { insights: CostInsights; supply?: Supply; money: MoneyFormatter };
+/** Omits the year when it is the year of `today`. */
+const formatRunOutDate = (date: CalendarDate, today: CalendarDate): string =>
+  formatDate(date, getCalendarYear(date) === getCalendarYear(today) ? 'monthDay' : 'medium');
 
-export const CostInsightCards = ({ insights, supply, money }: CostInsightCardsProps) => {
+type CostInsightCardsProps = {
+  insights: CostInsights;
+  supply?: Supply;
+  today: CalendarDate;
+  money: MoneyFormatter;
+};
+
+export const CostInsightCards = ({ insights, supply, today, money }: CostInsightCardsProps) => {
   const describeIncrease = ({ latest, previous }: PriceIncrease) =>
     t('payments.insights.increaseMessage', {
       amount: money.formatExact(latest.amountCents),
@@ -62,7 +71,7 @@ export const CostInsightCards = ({ insights, supply, money }: CostInsightCardsPr
               label={t(
                 supply.daysLeft > 0 ? 'payments.insights.runsOut' : 'payments.insights.ranOut',
               )}
-              value={formatDate(supply.runOutDate, 'monthDay')}
+              value={formatRunOutDate(supply.runOutDate, today)}
             />
           </EqualRow>
         )}

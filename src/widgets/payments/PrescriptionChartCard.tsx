@@ -13,8 +13,8 @@ import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { SpendingFigure } from './SpendingFigure';
 
-const OUTER_RADIUS = 60;
-const INNER_RADIUS = 38;
+const OUTER_RADIUS = 56;
+const INNER_RADIUS = 36;
 
 type Slice = { key: string; label: string; value: number; color: string };
 
@@ -94,11 +94,11 @@ export const PrescriptionChartCard = memo(({ spending, money }: PrescriptionChar
 });
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl, marginTop: spacing.sm },
+  chart: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginTop: spacing.sm },
   stackedChart: { gap: spacing.lg, marginTop: spacing.sm },
   ring: { alignSelf: 'center', pointerEvents: 'none' },
   legend: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   swatch: { width: 10, height: 10, borderRadius: radius.pill },
-  legendLabel: { flex: 1 },
+  legendLabel: { flex: 1, minWidth: 0 },
 });

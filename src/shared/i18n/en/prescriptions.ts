@@ -60,7 +60,7 @@ export const prescriptions = {
   },
   drugName: {
     label: 'Drug name',
-    placeholder: 'Brand or generic name',
+    placeholder: 'Brand or generic',
     generic: 'Generic name',
     suggestionCount_one: '1 suggestion',
     suggestionCount_other: '{{count}} suggestions',
