@@ -5,6 +5,7 @@ import { radius, size, spacing } from '../theme/metrics';
 import { createThemedStyles, useColors } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { toPercentage } from './toPercentage';
+import { useIsRowCramped } from './useIsRowCramped';
 
 type MetricCapsuleProps = {
   label: string;
@@ -19,10 +20,11 @@ export const MetricCapsule = memo(
   ({ label, value, fraction = 0, tone = 'accent' }: MetricCapsuleProps) => {
     const styles = useStyles();
     const backgroundColor = useColors().tints[tone];
+    const paddingHorizontal = useIsRowCramped() ? spacing.md : spacing.lg;
     return (
       <View style={styles.capsule}>
         <View style={[styles.fill, { width: toPercentage(fraction), backgroundColor }]} />
-        <View style={styles.content}>
+        <View style={[styles.content, { paddingHorizontal }]}>
           <AppText variant="caption" color="neutral">
             {label}
           </AppText>
@@ -51,7 +53,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.xs,
-    paddingHorizontal: spacing.lg,
+
     paddingVertical: spacing.sm,
   },
 }));

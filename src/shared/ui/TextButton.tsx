@@ -7,7 +7,7 @@ type TextButtonProps = Action & { color?: TextColor };
 
 export const TextButton = ({ label, onPress, color = 'accent' }: TextButtonProps) => (
   <Touchable onPress={() => onPress()} style={styles.button}>
-    <AppText variant="link" color={color}>
+    <AppText variant="link" color={color} isCentered>
       {label}
     </AppText>
   </Touchable>

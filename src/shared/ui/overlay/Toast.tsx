@@ -7,12 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/translate';
 import { contentColumn, radius, size, spacing } from '../../theme/metrics';
 import { useMotionDuration } from '../../theme/useMotionDuration';
-import { createThemedStyles, useIsLargeText } from '../../theme/useTheme';
+import { createThemedStyles } from '../../theme/useTheme';
 import type { Action } from '../action';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { TextButton } from '../TextButton';
+import { useIsRowCramped } from '../useIsRowCramped';
 
 const dropIn = { from: { opacity: 0, transform: [{ translateY: -16 }] } };
 
@@ -24,8 +25,8 @@ export const Toast = ({ message, tone = 'success', action, onClose }: ToastProps
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.xs;
   const animationDuration = useMotionDuration('short');
-  // The margins leave the header's back and menu buttons tappable.
-  const marginHorizontal = useIsLargeText() ? spacing.md : size.control;
+  // Where there is room, the margins leave the header's back and menu buttons tappable.
+  const marginHorizontal = useIsRowCramped() ? spacing.md : size.control;
   return (
     <View style={[styles.container, { top, marginHorizontal }]}>
       <Animated.View

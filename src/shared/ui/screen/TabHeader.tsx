@@ -1,16 +1,17 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { SettingsButton } from './SettingsButton';
 
-type TabHeaderProps = { title: string };
+type TabHeaderProps = { title: string; trailing?: ReactNode };
 
-export const TabHeader = memo(({ title }: TabHeaderProps) => (
+export const TabHeader = memo(({ title, trailing }: TabHeaderProps) => (
   <View style={styles.header}>
     <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
       {title}
     </AppText>
+    {trailing}
     <SettingsButton />
   </View>
 ));
