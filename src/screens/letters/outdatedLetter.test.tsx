@@ -27,7 +27,7 @@ const openStoredVersion = async () => {
 it('makes the update the next step on appeal detail', async () => {
   await openAppealDetail();
 
-  await pressControl('Update the letter');
+  await pressControl('Update letter');
 
   expect(screen.getByText(UPDATED_TEXT)).toBeVisible();
 });

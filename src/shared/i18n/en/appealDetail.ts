@@ -52,7 +52,7 @@ export const appealDetail = {
       title: 'Next: update your letter',
       message:
         'Your saved letter is older than your answers. If you already sent it, use Change status.',
-      action: 'Update the letter',
+      action: 'Update letter',
     },
     confirmLetter: {
       title: 'Next: check your letter',
@@ -61,9 +61,9 @@ export const appealDetail = {
     },
     sendLetter: {
       title: 'Next: send your letter',
-      message: 'Keep a copy and your proof of sending, then mark it submitted.',
+      message: 'Sign it and send it where your notice says. Keep a copy and your proof of sending.',
       partDMessage:
-        'Medicare counts the day it arrives, so allow time for the mail. Then mark it submitted.',
+        'Sign it and send it where your notice says. Medicare counts the day it arrives, so allow time for the mail.',
       action: 'Mark as submitted',
     },
     awaitDecision: {
