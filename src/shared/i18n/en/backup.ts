@@ -10,8 +10,7 @@ export const backup = {
   },
   empty: {
     title: 'Moving from another phone?',
-    message:
-      'In CoverTrail on your old phone, share a backup from Settings. Then choose that file here.',
+    message: 'In CoverTrail on your old phone, share a backup from Settings. Then choose it here.',
     action: 'Choose a backup file',
   },
   export: {
