@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/translate';
 import { contentColumn, radius, size, spacing } from '../../theme/metrics';
 import { useMotionDuration } from '../../theme/useMotionDuration';
-import { createThemedStyles } from '../../theme/useTheme';
+import { createThemedStyles, useIsLargeText } from '../../theme/useTheme';
 import type { Action } from '../action';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -25,8 +25,10 @@ export const Toast = ({ message, tone = 'success', action, onClose }: ToastProps
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.xs;
   const animationDuration = useMotionDuration('short');
+  const isLargeText = useIsLargeText();
+  const isCramped = useIsRowCramped();
   // Where there is room, the margins leave the header's back and menu buttons tappable.
-  const marginHorizontal = useIsRowCramped() ? spacing.md : size.control;
+  const marginHorizontal = isLargeText || isCramped ? spacing.md : size.control;
   return (
     <View style={[styles.container, { top, marginHorizontal }]}>
       <Animated.View
