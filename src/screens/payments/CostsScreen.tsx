@@ -5,10 +5,10 @@ import { useAppSelector } from '../../features/store/hooks';
 import { selectPayments } from '../../features/store/selectors';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
-import { AddButton } from '../../shared/ui/AddButton';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { TabHeader } from '../../shared/ui/screen/TabHeader';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
+import { LogPaymentButton } from '../../widgets/payments/LogPaymentButton';
 import { CostsByMonth } from './CostsByMonth';
 import { CostsByPrescription } from './CostsByPrescription';
 import { StatementSheet } from './StatementSheet';
@@ -22,7 +22,12 @@ export const CostsScreen = () => {
   const [statementYear, setStatementYear] = useState<number | null>(null);
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.costs')} />
+      <TabHeader
+        title={t('common.tabs.costs')}
+        trailing={
+          hasPayments && <LogPaymentButton onPress={() => navigation.navigate('PaymentEditor')} />
+        }
+      />
       <View style={styles.viewControl}>
         <SegmentedControl
           label={t('payments.views.label')}
@@ -36,9 +41,6 @@ export const CostsScreen = () => {
       ) : (
         <CostsByPrescription onExport={setStatementYear} />
       )}
-      {hasPayments && (
-        <AddButton label={t('payments.log')} onPress={() => navigation.navigate('PaymentEditor')} />
-      )}
       {statementYear !== null && (
         <StatementSheet year={statementYear} onClose={() => setStatementYear(null)} />
       )}
@@ -47,5 +49,5 @@ export const CostsScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  viewControl: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  viewControl: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });
