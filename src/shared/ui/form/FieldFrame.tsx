@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
@@ -18,12 +18,14 @@ export const getSpokenHint = ({ hint, error, isOptional }: Omit<FieldLabelProps,
 
 type FieldFrameProps = FieldLabelProps & {
   children: ReactNode;
+  ref?: Ref<View>;
   /** Hides the label from screen readers, for a control that speaks it. A group of choices cannot. */
   isLabelOnControl?: boolean;
 };
 
 /** The label above a control, and its hint or error below. */
 export const FieldFrame = ({
+  ref,
   label,
   hint,
   error,
@@ -31,7 +33,7 @@ export const FieldFrame = ({
   isLabelOnControl,
   children,
 }: FieldFrameProps) => (
-  <View style={styles.frame}>
+  <View ref={ref} collapsable={false} style={styles.frame}>
     <View style={styles.labelRow} aria-hidden={isLabelOnControl}>
       <AppText variant="label" color="neutral" style={styles.label}>
         {label}

@@ -4,6 +4,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { size, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
 import { FieldFrame, type FieldLabelProps, getSpokenHint } from './FieldFrame';
+import { useErrorReveal } from './useErrorReveal';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
 
 export type TextFieldProps = FieldLabelProps &
@@ -42,6 +43,7 @@ export const TextField = memo(
     const singleLineProps: TextInputProps = isLastField
       ? { returnKeyType: 'done' }
       : nextFieldProps;
+    const frameRef = useErrorReveal(error !== undefined, isFocused);
     const inputRef = useRef<TextInput>(null);
     useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
@@ -53,7 +55,14 @@ export const TextField = memo(
     };
 
     return (
-      <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional} isLabelOnControl>
+      <FieldFrame
+        ref={frameRef}
+        label={label}
+        hint={hint}
+        error={error}
+        isOptional={isOptional}
+        isLabelOnControl
+      >
         <View style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
           <TextInput
             ref={inputRef}
