@@ -17,7 +17,6 @@ import { useAppSelector } from '../../features/store/hooks';
 import { selectToday } from '../../features/store/selectors';
 import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
-import { AddButton } from '../../shared/ui/AddButton';
 import { Banner } from '../../shared/ui/Banner';
 import { CardList, type CardSection } from '../../shared/ui/CardList';
 import { ChoiceChips } from '../../shared/ui/ChoiceChips';
@@ -93,7 +92,10 @@ export const AppealsScreen = () => {
 
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.appeals')} />
+      <TabHeader
+        title={t('common.tabs.appeals')}
+        addAction={hasMatches ? newAppealAction : undefined}
+      />
       {hasAppeals && (
         <ChoiceChips
           isFilterBar
@@ -125,7 +127,6 @@ export const AppealsScreen = () => {
         }
         emptyState={emptyState}
       />
-      {hasMatches && <AddButton {...newAppealAction} />}
     </Screen>
   );
 };

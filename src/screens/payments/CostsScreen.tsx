@@ -8,7 +8,6 @@ import { spacing } from '../../shared/theme/metrics';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { TabHeader } from '../../shared/ui/screen/TabHeader';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
-import { LogPaymentButton } from '../../widgets/payments/LogPaymentButton';
 import { CostsByMonth } from './CostsByMonth';
 import { CostsByPrescription } from './CostsByPrescription';
 import { StatementSheet } from './StatementSheet';
@@ -20,14 +19,13 @@ export const CostsScreen = () => {
   const hasPayments = useAppSelector(state => selectPayments(state).length > 0);
   const [view, setView] = useState<(typeof VIEWS)[number]>('month');
   const [statementYear, setStatementYear] = useState<number | null>(null);
+  const logAction = {
+    label: t('payments.log'),
+    onPress: () => navigation.navigate('PaymentEditor'),
+  };
   return (
     <Screen>
-      <TabHeader
-        title={t('common.tabs.costs')}
-        trailing={
-          hasPayments && <LogPaymentButton onPress={() => navigation.navigate('PaymentEditor')} />
-        }
-      />
+      <TabHeader title={t('common.tabs.costs')} addAction={hasPayments ? logAction : undefined} />
       <View style={styles.viewControl}>
         <SegmentedControl
           label={t('payments.views.label')}

@@ -8,7 +8,6 @@ import { selectPrescriptionGroups } from '../../features/prescriptions/prescript
 import { useAppSelector } from '../../features/store/hooks';
 import { selectMoneyFormatter, selectToday } from '../../features/store/selectors';
 import { t } from '../../shared/i18n/translate';
-import { AddButton } from '../../shared/ui/AddButton';
 import { CardList } from '../../shared/ui/CardList';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Screen } from '../../shared/ui/screen/Screen';
@@ -38,7 +37,10 @@ export const PrescriptionsScreen = () => {
 
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.prescriptions')} />
+      <TabHeader
+        title={t('common.tabs.prescriptions')}
+        addAction={active.length + ended.length > 0 ? addAction : undefined}
+      />
       <CardList
         layout="separate"
         initialRowCount={6}
@@ -67,7 +69,6 @@ export const PrescriptionsScreen = () => {
           />
         }
       />
-      {active.length + ended.length > 0 && <AddButton {...addAction} />}
     </Screen>
   );
 };

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useTheme';
 import type { Action } from './action';
-import { ADD_BUTTON_CLEARANCE } from './AddButton';
 import { Divider } from './Divider';
 import { SectionHeader } from './SectionHeader';
 
@@ -66,10 +65,7 @@ export const CardList = <Item,>({
       }}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: ADD_BUTTON_CLEARANCE + insets.bottom },
-      ]}
+      contentContainerStyle={[styles.content, { paddingBottom: spacing.xxl + insets.bottom }]}
       stickySectionHeadersEnabled={false}
       initialNumToRender={initialRowCount}
       // Small batches keep a tap from waiting behind rows that are still off screen.

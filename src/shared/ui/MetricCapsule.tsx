@@ -20,11 +20,11 @@ export const MetricCapsule = memo(
   ({ label, value, fraction = 0, tone = 'accent' }: MetricCapsuleProps) => {
     const styles = useStyles();
     const backgroundColor = useColors().tints[tone];
-    const paddingHorizontal = useIsRowCramped() ? spacing.md : spacing.lg;
+    const isCramped = useIsRowCramped();
     return (
       <View style={styles.capsule}>
         <View style={[styles.fill, { width: toPercentage(fraction), backgroundColor }]} />
-        <View style={[styles.content, { paddingHorizontal }]}>
+        <View style={[styles.content, isCramped && styles.stackedContent]}>
           <AppText variant="caption" color="neutral">
             {label}
           </AppText>
@@ -54,6 +54,9 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
 
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  // Otherwise one capsule of a pair would wrap while the other does not.
+  stackedContent: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start' },
 }));

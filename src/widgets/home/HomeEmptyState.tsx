@@ -24,7 +24,11 @@ export const HomeEmptyState = () => {
         ]}
       />
       <View style={styles.restore}>
-        <TextButton label={t('home.empty.restore')} onPress={() => navigation.navigate('Backup')} />
+        <TextButton
+          isCentered
+          label={t('home.empty.restore')}
+          onPress={() => navigation.navigate('Backup')}
+        />
       </View>
     </View>
   );

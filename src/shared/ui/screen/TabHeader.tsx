@@ -1,17 +1,23 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import type { Action } from '../action';
+import { AddButton } from '../AddButton';
 import { AppText } from '../AppText';
 import { SettingsButton } from './SettingsButton';
 
-type TabHeaderProps = { title: string; trailing?: ReactNode };
+type TabHeaderProps = {
+  title: string;
+  /** In the header, because a floating button would cover the rows' amounts and chips. */
+  addAction?: Action;
+};
 
-export const TabHeader = memo(({ title, trailing }: TabHeaderProps) => (
+export const TabHeader = memo(({ title, addAction }: TabHeaderProps) => (
   <View style={styles.header}>
     <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
       {title}
     </AppText>
-    {trailing}
+    {addAction && <AddButton {...addAction} />}
     <SettingsButton />
   </View>
 ));
