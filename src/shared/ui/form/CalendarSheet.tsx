@@ -1,10 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 import { type CalendarDate, toCalendarDate, toLocalInstant } from '../../calendarDate';
 import { radius, size, typography } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
+import { Deferred } from '../Deferred';
 import { Icon } from '../Icon';
 import { Sheet } from '../overlay/Sheet';
 
@@ -16,6 +17,8 @@ type CalendarSheetProps = {
   onSelect: (date: CalendarDate) => void;
   onClose: () => void;
 };
+
+const GRID_HEIGHT = 320;
 
 const components = {
   IconPrev: <Icon icon={ChevronLeft} color="accent" />,
@@ -31,16 +34,20 @@ export const CalendarSheet = ({
   onClose,
 }: CalendarSheetProps) => (
   <Sheet title={title} onClose={onClose}>
-    <DateTimePicker
-      mode="single"
-      date={date ? toLocalInstant(date) : undefined}
-      minDate={toLocalInstant(minDate)}
-      maxDate={toLocalInstant(maxDate)}
-      onChange={selection => onSelect(toCalendarDate(new Date(Number(selection.date))))}
-      containerHeight={320}
-      components={components}
-      styles={usePickerStyles()}
-    />
+    <View style={{ minHeight: size.touchTarget + GRID_HEIGHT }}>
+      <Deferred>
+        <DateTimePicker
+          mode="single"
+          date={date ? toLocalInstant(date) : undefined}
+          minDate={toLocalInstant(minDate)}
+          maxDate={toLocalInstant(maxDate)}
+          onChange={selection => onSelect(toCalendarDate(new Date(Number(selection.date))))}
+          containerHeight={GRID_HEIGHT}
+          components={components}
+          styles={usePickerStyles()}
+        />
+      </Deferred>
+    </View>
   </Sheet>
 );
 
