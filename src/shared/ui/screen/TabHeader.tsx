@@ -6,6 +6,9 @@ import { AddButton } from '../AddButton';
 import { AppText } from '../AppText';
 import { SettingsButton } from './SettingsButton';
 
+// The largest scale at which "Prescriptions" fits beside both buttons on a 320-point screen.
+const MAX_TITLE_SCALE = 1.2;
+
 type TabHeaderProps = {
   title: string;
   /** In the header, because a floating button would cover the rows' amounts and chips. */
@@ -14,7 +17,12 @@ type TabHeaderProps = {
 
 export const TabHeader = memo(({ title, addAction }: TabHeaderProps) => (
   <View style={styles.header}>
-    <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+    <AppText
+      role="heading"
+      variant="heading"
+      maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      style={styles.title}
+    >
       {title}
     </AppText>
     {addAction && <AddButton {...addAction} />}
