@@ -8,12 +8,19 @@ import { buildBenefitsDateUpdate, selectBenefitsFollowUp } from './continuedBene
 
 type DenialFacts = Pick<Appeal, 'denialDate' | 'appealWindowDays' | 'referenceNo'>;
 
-export const updateDenial = (appealId: string, { referenceNo, ...window }: DenialFacts): AppThunk =>
+export const updateDenial = (
+  appealId: string,
+  { referenceNo, ...denialWindow }: DenialFacts,
+): AppThunk =>
   commitChanges(state => {
     const appeal = selectRequiredAppeal(state, appealId);
     return [
-      ...buildDenialWindowUpdate(appeal, window),
-      ...buildBenefitsDateUpdate(appeal, selectBenefitsFollowUp(state, appeal), window.denialDate),
+      ...buildDenialWindowUpdate(appeal, denialWindow),
+      ...buildBenefitsDateUpdate(
+        appeal,
+        selectBenefitsFollowUp(state, appeal),
+        denialWindow.denialDate,
+      ),
       { type: 'update', table: 'appeals', ids: [appealId], fields: { referenceNo } },
     ];
   });
