@@ -4,6 +4,8 @@ import { assertPortableSql } from './assertPortableSql';
 
 export type FakeDatabase = Database & { exportFile(): Uint8Array };
 
+const enableForeignKeys = (connection: Connection) => connection.run('PRAGMA foreign_keys = ON');
+
 const rollBack = (connection: Connection): void => {
   try {
     connection.run('ROLLBACK');
@@ -14,18 +16,12 @@ const rollBack = (connection: Connection): void => {
 
 /** Real SQLite in memory, limited to SQL that phones accept. `file` is an existing database. */
 export const createFakeDatabase = (sqlJs: SqlJsStatic, file?: Uint8Array): FakeDatabase => {
-  let connection: Connection = new sqlJs.Database(file);
-
-  // sql.js reopens the connection on export, which resets this pragma.
-  const getConnection = () => connection.run('PRAGMA foreign_keys = ON');
+  let connection = enableForeignKeys(new sqlJs.Database(file));
 
   return {
     async query(sql, parameters) {
       assertPortableSql({ sql, parameters });
-      const [{ columns, values } = { columns: [], values: [] }] = getConnection().exec(
-        sql,
-        parameters,
-      );
+      const [{ columns, values } = { columns: [], values: [] }] = connection.exec(sql, parameters);
       return values.map(rowValues => {
         const row: Record<string, unknown> = {};
         columns.forEach((name, index) => (row[name] = rowValues[index]));
@@ -34,7 +30,7 @@ export const createFakeDatabase = (sqlJs: SqlJsStatic, file?: Uint8Array): FakeD
     },
     async executeBatch(statements) {
       statements.forEach(assertPortableSql);
-      getConnection().run('BEGIN');
+      connection.run('BEGIN');
       try {
         statements.forEach(({ sql, parameters }) => connection.run(sql, parameters));
         connection.run('COMMIT');
@@ -44,12 +40,17 @@ export const createFakeDatabase = (sqlJs: SqlJsStatic, file?: Uint8Array): FakeD
       }
     },
     async compact() {
-      getConnection().run('VACUUM');
+      connection.run('VACUUM');
     },
     async deleteFile() {
       connection.close();
-      connection = new sqlJs.Database();
+      connection = enableForeignKeys(new sqlJs.Database());
     },
-    exportFile: () => connection.export(),
+    exportFile() {
+      const exportedFile = connection.export();
+      // sql.js reopens the connection on export, which resets every pragma.
+      enableForeignKeys(connection);
+      return exportedFile;
+    },
   };
 };

@@ -88,6 +88,12 @@ describe.each(Object.entries(setUps))('Database contract: %s', (_name, setUp) =>
     expect(rows).toHaveLength(2);
   });
 
+  it('keeps foreign keys off for later calls once they are disabled', async () => {
+    const { database } = await setUp();
+    await database.query('PRAGMA foreign_keys = OFF');
+    expect(await database.query('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 0 }]);
+  });
+
   it('enables foreign keys again after deleteFile', async () => {
     const { database } = await setUp();
     await database.query(SELECT_TABLES);

@@ -34,6 +34,7 @@ const readMaskedDataset = async (database: Database) =>
 describe.each(cases)('confirmQuestion($questionId)', ({ writes }) => {
   it('changes neither SQLite nor the store, whichever statement fails', async () => {
     const statementCount = await countStatements(writes);
+    expect(statementCount).toBeGreaterThan(0);
     for (let failingIndex = 0; failingIndex < statementCount; failingIndex++) {
       const { store, database, runWrite } = await prepareWrite(writes, failingIndex);
       const expectedRecords = store.getState().records;

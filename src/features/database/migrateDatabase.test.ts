@@ -27,7 +27,7 @@ it('leaves the schema and user_version unchanged whichever statement fails', asy
   for (const statementIndex of buildMigrationStatements(0).keys()) {
     const { database } = await createTestServices();
     injectStatementFailure(database, statementIndex);
-    await expect(migrateDatabase(database)).rejects.toThrow();
+    await expect(migrateDatabase(database)).rejects.toThrow('injectedFailure');
     expect(await database.query('SELECT name FROM sqlite_master')).toEqual([]);
     expect(await database.query('PRAGMA user_version')).toEqual([{ user_version: 0 }]);
   }

@@ -54,6 +54,7 @@ it('ignores results that arrive after 3 seconds', async () => {
 it('clears earlier suggestions when a search throws', async () => {
   const { result, services, typeText } = await renderSuggestions();
   await typeText('sem', 500);
+  expect(result.current.suggestions).toEqual([SEMAGLUTIDE]);
   services.drugSearch.search = createFakeDrugSearch({ error: new Error('offline') }).search;
   await typeText('sema', 500);
   expect(result.current.suggestions).toEqual([]);

@@ -5,6 +5,7 @@ import {
 } from '../../../dev/scenarios/buildRows';
 import { buildAnsweredAppeal } from '../../../test/support/buildAnsweredAppeal';
 import { createTestStore } from '../../../test/support/createTestStore';
+import { injectStatementFailure } from '../../../test/support/injectStatementFailure';
 import { readDataset, readRecords } from '../database/readDatabase';
 import {
   loadCurrentLetter,
@@ -196,15 +197,11 @@ describe('saveLetterVersion', () => {
     const { store, services } = await createStore();
     await store.dispatch(saveLetterDraft(appealId, editedLetter));
     const expectedRecords = store.getState().records;
-    const { executeBatch } = services.database;
-    services.database.executeBatch = statements =>
-      executeBatch(
-        statements.map((statement, index) =>
-          index === statementIndex ? { sql: 'INVALID' } : statement,
-        ),
-      );
+    injectStatementFailure(services.database, statementIndex);
 
-    await expect(store.dispatch(saveLetterVersion(appealId, editedLetter))).rejects.toBeDefined();
+    await expect(store.dispatch(saveLetterVersion(appealId, editedLetter))).rejects.toThrow(
+      'injectedFailure',
+    );
 
     expect(store.getState().records).toBe(expectedRecords);
     expect(await readRecords(services.database)).toEqual(expectedRecords);

@@ -23,7 +23,7 @@ it('labels an unsent appeal after its deadline', async () => {
 
 it('offers to resume a wizard draft that has no appeal', async () => {
   await openAppealsTab({
-    wizardDrafts: [{ id: 'wizard-1', appealId: null, questionId: 'denialDate', fieldValues: {} }],
+    wizardDrafts: [{ id: 'wizard-1', appealId: null, questionId: 'notice', fieldValues: {} }],
   });
   expect(screen.getByRole('button', { name: 'Continue where you left off' })).toBeOnTheScreen();
 });

@@ -60,7 +60,7 @@ it('renders five of many open appeals and links to the rest', async () => {
 });
 
 it('offers to finish a wizard that has not created its appeal', async () => {
-  const draft = { id: 'draft', appealId: null, questionId: 'denialDate', fieldValues: {} };
+  const draft = { id: 'draft', appealId: null, questionId: 'notice', fieldValues: {} };
   await renderApp({ dataset: { wizardDrafts: [draft] } });
   expect(screen.getByRole('button', { name: /Finish your appeal/ })).toBeOnTheScreen();
 });
@@ -122,6 +122,7 @@ describe('the permission banner', () => {
 
   it('disappears on resume after permission was granted', async () => {
     const { notifier } = await renderApp({ dataset, permission: 'denied' });
+    expect(screen.getByText(DENIED_TITLE)).toBeOnTheScreen();
     notifier.setPermission('granted');
     await resumeApp();
     expect(screen.queryByText(DENIED_TITLE)).toBeNull();

@@ -3,13 +3,10 @@ it('selects plural forms without Intl.PluralRules, as on Hermes', () => {
   delete Intl.PluralRules;
   const { t } = require('./translate');
 
-  const messages = [1, 2].map(count => t('common.errors.tooLong', { maxLength: 200, count }));
+  const messages = [1, 2].map(count => t('deadlines.due.late', { count }));
 
   Intl.PluralRules = PluralRules;
-  expect(messages).toEqual([
-    expect.stringContaining('is 1 over'),
-    expect.stringContaining('is 2 over'),
-  ]);
+  expect(messages).toEqual(['1 day late', '2 days late']);
 });
 
 it.each(['$& $1', '{{label}}', '$t(common.appName)', '<b>A & B</b>'])(

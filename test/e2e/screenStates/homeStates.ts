@@ -66,7 +66,7 @@ export const homeStates: ScreenState[] = [
   {
     name: 'home-unfinished-wizard',
     navigate: page =>
-      relaunchAfter(page, "INSERT INTO wizardDrafts VALUES ('draft', NULL, 'drug', '{}')"),
+      relaunchAfter(page, "INSERT INTO wizardDrafts VALUES ('draft', NULL, 'prescription', '{}')"),
   },
 
   { name: 'deadlines-typical', navigate: openDeadlines },
