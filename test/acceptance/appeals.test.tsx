@@ -1,17 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildAppeal, buildLetterVersion } from '../../dev/scenarios/buildRows';
 import { readRecords } from '../../src/features/database/readDatabase';
-import { answerWizard } from '../support/answerWizard';
+import { listScheduledTimes, toReminderTimes } from '../support/reminderTimes';
 import { fillField, pressControl, renderApp } from '../support/renderApp';
+import { answerWizard, openWizard } from '../support/wizardFlows';
 
 // With the default clock, 2027-01-10, this denial's 180-day deadline is 8 days away.
-const RECENT_DEADLINE_INPUT = { denialDate: '2026-07-22' };
-
-const startWizard = async (options = {}) => {
-  const services = await renderApp({ dataset: {}, ...options });
-  await pressControl('New appeal');
-  return services;
-};
+const UPCOMING_DEADLINE_INPUT = { denialDate: '2026-07-22' };
 
 const createDraftAppeal = async input => {
   await answerWizard(input, { until: 'diagnosis' });
@@ -21,7 +16,7 @@ const createDraftAppeal = async input => {
 const openAppealFromHome = () => pressControl('Draft');
 
 it('6. Deadline calculation: reads July 9, 2025 for denialDate 2025-01-10 and 180 days', async () => {
-  const { database } = await startWizard({ now: '2025-01-15T12:00' });
+  const { database } = await openWizard({ now: '2025-01-15T12:00' });
 
   await createDraftAppeal({ denialDate: '2025-01-10', windowDays: '180' });
   await openAppealFromHome();
@@ -31,7 +26,7 @@ it('6. Deadline calculation: reads July 9, 2025 for denialDate 2025-01-10 and 18
 });
 
 it('7. Missing answers: blocks generation and lists blank prior treatments', async () => {
-  await startWizard();
+  await openWizard();
   await answerWizard({ priorTreatments: '' });
 
   await pressControl('Generate letter');
@@ -41,7 +36,7 @@ it('7. Missing answers: blocks generation and lists blank prior treatments', asy
 });
 
 it('8. Letter export: shares a PDF, records version 1 and moves the appeal to ready', async () => {
-  const { database, shareSheet } = await startWizard();
+  const { database, shareSheet } = await openWizard();
   await answerWizard();
   await pressControl('Generate letter');
 
@@ -80,12 +75,9 @@ it('9. Submission rule: refuses without a method, then records the submission', 
 });
 
 it('10. Reminders: schedules two for a deadline in 8 days, and withdrawing removes them', async () => {
-  const { notifier } = await startWizard();
-  await createDraftAppeal(RECENT_DEADLINE_INPUT);
-  expect(notifier.getScheduled().map(({ date }) => date)).toEqual([
-    new Date('2027-01-11T09:00'),
-    new Date('2027-01-17T09:00'),
-  ]);
+  const { notifier } = await openWizard();
+  await createDraftAppeal(UPCOMING_DEADLINE_INPUT);
+  expect(listScheduledTimes(notifier)).toEqual(toReminderTimes('2027-01-11', '2027-01-17'));
 
   await openAppealFromHome();
   await pressControl('Change status');
@@ -96,9 +88,9 @@ it('10. Reminders: schedules two for a deadline in 8 days, and withdrawing remov
 });
 
 it('11. Denied permission: shows the banner and still lists the deadline on Home', async () => {
-  await startWizard({ permission: 'denied' });
+  await openWizard({ permission: 'denied' });
 
-  await createDraftAppeal(RECENT_DEADLINE_INPUT);
+  await createDraftAppeal(UPCOMING_DEADLINE_INPUT);
 
   expect(screen.getByText('Reminders can’t reach you')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Send your appeal/ })).toHaveTextContent(/In 8 days/);

@@ -8,10 +8,9 @@ import {
 } from '../../dev/scenarios/buildRows';
 import { readRecords } from '../../src/features/database/readDatabase';
 import { createFakeDrugSearch } from '../support/createFakeDrugSearch';
-import { advanceTime, fillField, pressControl, renderApp } from '../support/renderApp';
+import { fillField, pressControl, renderApp } from '../support/renderApp';
 import { confirmDeleteAll } from '../support/settingsFlows';
-
-const SEARCH_DEBOUNCE_MS = 400;
+import { typeDrugName } from '../support/typeDrugName';
 
 const logPayment = async (amount, fillDate) => {
   await pressControl('Log payment');
@@ -33,8 +32,7 @@ it('1. First run: shows the disclaimer, then the empty Home with zero totals', a
 it('2. Drug search: saves the rxcui of the suggestion picked for "sema"', async () => {
   const { database } = await renderApp({ dataset: {} });
   await pressControl('Add your first prescription');
-  await fillField('Drug name', 'sema');
-  await advanceTime(SEARCH_DEBOUNCE_MS);
+  await typeDrugName('sema');
 
   await pressControl('Generic name');
   await pressControl('Save');
@@ -46,8 +44,7 @@ it('3. Offline drug entry: saves "Test drug" with a null rxcui and no error', as
   const { database, drugSearch } = await renderApp({ dataset: {} });
   drugSearch.search = createFakeDrugSearch({ error: new Error('Network request failed') }).search;
   await pressControl('Add your first prescription');
-  await fillField('Drug name', 'Test drug');
-  await advanceTime(SEARCH_DEBOUNCE_MS);
+  await typeDrugName('Test drug');
   expect(screen.queryByRole('alert')).toBeNull();
 
   await pressControl('Save');

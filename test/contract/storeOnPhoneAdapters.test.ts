@@ -21,8 +21,8 @@ import { shareLetterVersion } from '../../src/features/letters/shareThunks';
 import { deletePrescription } from '../../src/features/prescriptions/prescriptionThunks';
 import { deleteAllData } from '../../src/features/settings/deleteAllData';
 import { commitChanges } from '../../src/features/store/commitChanges';
-import { loadRecords, refreshEnvironment } from '../../src/features/store/sessionThunks';
-import { createAppStore } from '../../src/features/store/store';
+import { loadRecords } from '../../src/features/store/sessionThunks';
+import { launchStore } from '../support/createTestStore';
 import {
   createFakeDevice,
   type FakeDevice,
@@ -40,12 +40,9 @@ const dataset = buildDataset({
   letterVersions: [letterVersion],
 });
 
-const launchStore = async (device: FakeDevice) => {
+const launchOnDevice = async (device: FakeDevice) => {
   const services = { ...loadNativeServices(device), drugSearch: bundledDrugSearch };
-  const store = createAppStore(services);
-  store.dispatch(refreshEnvironment());
-  await store.dispatch(loadRecords());
-  return { store, database: services.database };
+  return { store: await launchStore(services), database: services.database };
 };
 
 const createSeededDevice = async (storedDataset: Dataset = dataset, containerPath?: string) => {
@@ -57,22 +54,22 @@ const createSeededDevice = async (storedDataset: Dataset = dataset, containerPat
 describe('database', () => {
   it('migrates a fresh install and reads a commit back after a relaunch', async () => {
     const device = await createFakeDevice();
-    const { store } = await launchStore(device);
+    const { store } = await launchOnDevice(device);
     await store.dispatch(
       commitChanges(() => [{ type: 'insert', table: 'prescriptions', row: prescription }]),
     );
-    const relaunched = await launchStore(device);
+    const relaunched = await launchOnDevice(device);
     expect(relaunched.store.getState().records.prescriptions).toEqual([prescription]);
   });
 
   it.each(['sample', 'extreme', 'large'])('reads back every column of scenario %s', async name => {
     const scenario = buildScenario(name, '2027-01-10') as Dataset;
-    const { database } = await launchStore(await createSeededDevice(scenario));
+    const { database } = await launchOnDevice(await createSeededDevice(scenario));
     expect(await readDataset(database)).toEqual(scenario);
   });
 
   it("deletes a prescription's payments without relying on foreign keys", async () => {
-    const { store, database } = await launchStore(await createSeededDevice());
+    const { store, database } = await launchOnDevice(await createSeededDevice());
     await database.query('PRAGMA foreign_keys = OFF');
     await store.dispatch(deletePrescription(prescription.id));
     expect(await readDataset(database)).toMatchObject({
@@ -84,7 +81,7 @@ describe('database', () => {
   it('loads every payment on a retry after a failed open', async () => {
     const device = await createSeededDevice();
     device.sqlite.fault = 'corruptFile';
-    const { store } = await launchStore(device);
+    const { store } = await launchOnDevice(device);
     expect(store.getState().session.loadStatus).toBe('failed');
     device.sqlite.fault = 'none';
     await store.dispatch(loadRecords());
@@ -95,14 +92,14 @@ describe('database', () => {
 describe('Delete all', () => {
   it('leaves no deleted text in the database file', async () => {
     const device = await createSeededDevice();
-    const { store } = await launchStore(device);
+    const { store } = await launchOnDevice(device);
     await store.dispatch(deleteAllData());
     expect(Buffer.from(device.sqlite.exportFile()).includes('Zepbound')).toBe(false);
   });
 
   it('leaves no PDF', async () => {
     const device = await createSeededDevice();
-    const { store } = await launchStore(device);
+    const { store } = await launchOnDevice(device);
     await store.dispatch(shareLetterVersion(letterVersion.id));
     await store.dispatch(deleteAllData());
     expect(device.fileSystem.listFiles().filter(path => path.endsWith('.pdf'))).toEqual([]);
@@ -111,9 +108,9 @@ describe('Delete all', () => {
   it('recovers from a corrupt file', async () => {
     const device = await createSeededDevice();
     device.sqlite.fault = 'corruptFile';
-    const { store } = await launchStore(device);
+    const { store } = await launchOnDevice(device);
     await store.dispatch(deleteAllData());
-    const relaunched = await launchStore(device);
+    const relaunched = await launchOnDevice(device);
     expect(relaunched.store.getState().session.loadStatus).toBe('ready');
   });
 });
@@ -121,7 +118,7 @@ describe('Delete all', () => {
 describe('letter export', () => {
   it('shares the PDF from the cache directory', async () => {
     const device = await createSeededDevice();
-    const { store } = await launchStore(device);
+    const { store } = await launchOnDevice(device);
     await store.dispatch(shareLetterVersion(letterVersion.id));
     expect(device.share.sharedFiles).toMatchObject([
       { path: expect.stringContaining(device.fileSystem.directories.cache) },
@@ -131,15 +128,15 @@ describe('letter export', () => {
   it('resolves when the share sheet reports a cancellation', async () => {
     const device = await createSeededDevice();
     device.share.isCancelled = true;
-    const { store } = await launchStore(device);
+    const { store } = await launchOnDevice(device);
     await expect(store.dispatch(shareLetterVersion(letterVersion.id))).resolves.toBeUndefined();
   });
 
   it('shares a stored version after the container path changes', async () => {
-    const original = await launchStore(await createSeededDevice(dataset, '/container-1'));
+    const original = await launchOnDevice(await createSeededDevice(dataset, '/container-1'));
     await original.store.dispatch(shareLetterVersion(letterVersion.id));
     const device = await createSeededDevice(await readDataset(original.database), '/container-2');
-    const { store } = await launchStore(device);
+    const { store } = await launchOnDevice(device);
     await store.dispatch(shareLetterVersion(letterVersion.id));
     expect(device.share.sharedFiles).toMatchObject([
       { content: expect.stringContaining('Please reconsider your decision.') },
@@ -150,13 +147,13 @@ describe('letter export', () => {
 describe('backup', () => {
   it('restores a saved file that the provider reports as application/octet-stream', async () => {
     const oldDevice = await createSeededDevice();
-    const { store: oldStore } = await launchStore(oldDevice);
+    const { store: oldStore } = await launchOnDevice(oldDevice);
     const backupFile = await oldStore.dispatch(writeBackupFile());
     await oldStore.dispatch(exportBackupFile(backupFile!, 'saveAs'));
 
     const newDevice = await createFakeDevice();
     newDevice.picker.nextFile = oldDevice.picker.savedFiles[0];
-    const { store, database } = await launchStore(newDevice);
+    const { store, database } = await launchOnDevice(newDevice);
     const { backup } = await readBackupFile((await store.dispatch(pickBackupFile()))!);
     await store.dispatch(restoreBackup(backup));
 

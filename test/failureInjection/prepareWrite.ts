@@ -2,14 +2,13 @@ import { readDataset } from '../../src/features/database/readDatabase';
 import type { AppThunk } from '../../src/features/store/store';
 import { createTestStore } from '../support/createTestStore';
 import { injectStatementFailure } from '../support/injectStatementFailure';
+import { installFakeTimers } from '../support/installFakeTimers';
 import { writeScenario } from './writeScenario';
 
 export type Write = AppThunk<Promise<unknown>>;
 
 // Frozen timers keep the reminder listener from writing between the assertions.
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-});
+beforeEach(installFakeTimers);
 
 /** Runs the setup writes, then arms a failure at `failingIndex` for the write under test. */
 export const prepareWrite = async (writes: Write[], failingIndex = Infinity) => {

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { getFilingReminderId } from '../../src/features/reminders/reminderId';
-import { answerWizard } from '../support/answerWizard';
 import { advanceTime, fillField, pressControl } from '../support/renderApp';
 import { confirmDeleteAll } from '../support/settingsFlows';
+import { answerWizard, openWizard } from '../support/wizardFlows';
 import { getButton, getHeading, getNativeScreen } from './elements';
-import { appeal, openCalendar, openHome, openPaymentEditor, openWizard } from './openScreen';
+import { appeal, openCalendar, openHome, openPaymentEditor } from './openScreen';
 
 const DISCARD_TITLE = 'Discard your changes?';
 

@@ -3,8 +3,9 @@ import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { durationMs } from '../../src/shared/theme/metrics';
 import { advanceTime, fillField, pressControl } from '../support/renderApp';
+import { openWizard } from '../support/wizardFlows';
 import { getButton, getNativeScreen, type TestElement } from './elements';
-import { openCalendar, openHome, openPaymentEditor, openWizard } from './openScreen';
+import { openCalendar, openHome, openPaymentEditor } from './openScreen';
 
 describe('pressed state', () => {
   const measurePressedOpacity = async (control: TestElement) => {

@@ -3,10 +3,11 @@ import { Keyboard, Platform, ScrollView, TextInput, useColorScheme, View } from 
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { App } from '../../src/app/App';
 import { spacing } from '../../src/shared/theme/metrics';
-import { answerWizard } from '../support/answerWizard';
-import { advanceTime, fillField, pressControl } from '../support/renderApp';
+import { fillField, pressControl } from '../support/renderApp';
+import { typeDrugName } from '../support/typeDrugName';
+import { answerWizard, openWizard } from '../support/wizardFlows';
 import { getButton, listAncestorProps, listAncestors } from './elements';
-import { openLetterEditor, openPaymentEditor, openPlanEditor, openWizard } from './openScreen';
+import { openLetterEditor, openPaymentEditor, openPlanEditor } from './openScreen';
 
 const getInputProps = (label: string) => screen.getByLabelText(label).props;
 
@@ -52,8 +53,7 @@ describe('avoidance', () => {
       .mocked(View.prototype.measureInWindow)
       .mockImplementation(onMeasure => onMeasure(0, 0, 0, 0));
     jest.mocked(ScrollView.prototype.scrollTo).mockClear();
-    await fillField('Drug name', 'Weg');
-    await advanceTime(400);
+    await typeDrugName('Weg');
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledTimes(1);
   });
 });

@@ -25,11 +25,6 @@ export const openPlanEditor = async () => {
   await pressControl(/^Add .*plan/);
 };
 
-export const openWizard = async () => {
-  await renderApp({ dataset: {} });
-  await pressControl('New appeal');
-};
-
 export const openLetterEditor = async () => {
   const services = await openHome();
   await pressControl(/Step therapy/);

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { getFilingReminderId } from '../../src/features/reminders/reminderId';
 import { durationMs } from '../../src/shared/theme/metrics';
-import { answerWizard } from '../support/answerWizard';
 import { advanceTime, fillField, pressControl } from '../support/renderApp';
+import { answerWizard, openWizard } from '../support/wizardFlows';
 import { getButton, listAncestorProps } from './elements';
-import { openCalendar, openHome, openPaymentEditor, openWizard } from './openScreen';
+import { openCalendar, openHome, openPaymentEditor } from './openScreen';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
 const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent);

@@ -1,12 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '../../src/app/App';
 import { createTestServices, type TestOptions, type TestServices } from './createTestServices';
+import { installFakeTimers } from './installFakeTimers';
 
 // Without fake timers, the chart's timers fire after teardown.
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-});
+beforeEach(installFakeTimers);
 
 /** Advances the fake timers by `milliseconds`, and lets pending promises and renders finish. */
 export const advanceTime = (milliseconds = 50) =>
@@ -28,13 +27,15 @@ export const renderApp = async (options?: TestOptions) => {
   return services;
 };
 
-export const resumeApp = async () => {
+export const changeAppState = async (appState: AppStateStatus) => {
   const listeners = jest.mocked(AppState.addEventListener).mock.calls;
   act(() =>
-    listeners.forEach(([eventName, listener]) => eventName === 'change' && listener('active')),
+    listeners.forEach(([eventName, listener]) => eventName === 'change' && listener(appState)),
   );
   await advanceTime();
 };
+
+export const resumeApp = () => changeAppState('active');
 
 /** Presses the one visible control with this role and accessible name. */
 export const pressControl = async (name: string | RegExp, role = 'button') => {
@@ -45,4 +46,9 @@ export const pressControl = async (name: string | RegExp, role = 'button') => {
 export const fillField = async (label: string, text: string) => {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
+};
+
+export const chooseMenuAction = async (name: string | RegExp) => {
+  await pressControl('More actions');
+  await pressControl(name);
 };

@@ -9,6 +9,7 @@ import {
 } from '../../../test/support/backupFiles';
 import { buildFullDataset } from '../../../test/support/buildFullDataset';
 import { createTestStore } from '../../../test/support/createTestStore';
+import { installFakeTimers } from '../../../test/support/installFakeTimers';
 import { CURRENCIES, MAX_AMOUNT_CENTS } from '../../shared/money';
 import { readDataset, readRecords } from '../database/readDatabase';
 import { type Dataset, TABLE_NAMES } from '../database/tables';
@@ -17,9 +18,7 @@ import { DEFAULT_SETTINGS, MAX_LEAD_DAYS } from '../settings/settings';
 import { MAX_BACKUP_BYTES } from './backupFormat';
 import { exportBackupFile, writeBackupFile } from './backupThunks';
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-});
+beforeEach(installFakeTimers);
 
 describe('export', () => {
   it('includes every column of every SQLite table', async () => {

@@ -1,6 +1,8 @@
 import { buildAppeal, buildDataset, buildFollowUp } from '../../../dev/scenarios/buildRows';
 import type { TestOptions } from '../../../test/support/createTestServices';
 import { createTestStore } from '../../../test/support/createTestStore';
+import { installFakeTimers } from '../../../test/support/installFakeTimers';
+import { toReminderTimes } from '../../../test/support/reminderTimes';
 import { addCalendarDays } from '../../shared/calendarDate';
 import type { Appeal } from '../appeals/appeal';
 import { buildDenialWindowUpdate } from '../appeals/appealChanges';
@@ -14,12 +16,9 @@ import { createAppStore } from '../store/store';
 import { selectHasSyncFailed, selectIsPermissionDenied } from './reminderSelectors';
 import { syncRetried } from './reminderSlice';
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-});
+beforeEach(installFakeTimers);
 
 const waitForSync = () => jest.advanceTimersByTimeAsync(50);
-const toNineOClock = (...dates: string[]) => dates.map(date => new Date(`${date}T09:00`));
 
 const launchStore = async (options: TestOptions = {}) => {
   const { store, services } = await createTestStore({ dataset: {}, ...options });
@@ -58,7 +57,7 @@ describe('after a write', () => {
       commitChanges(() => buildDenialWindowUpdate(original, { appealWindowDays: 60 })),
     );
 
-    expect(app.listTimes()).toEqual(toNineOClock('2025-03-04', '2025-03-10'));
+    expect(app.listTimes()).toEqual(toReminderTimes('2025-03-04', '2025-03-10'));
   });
 
   it('skips past times without a failure or a permission banner', async () => {
@@ -67,7 +66,7 @@ describe('after a write', () => {
     await app.dispatchAndSync(insertAppeal(buildAppeal({ deadline: '2026-05-11' })));
     await app.dispatchAndSync(insertAppeal(buildAppeal({ deadline: '2025-07-09' })));
 
-    expect(app.listTimes()).toEqual(toNineOClock('2026-05-10'));
+    expect(app.listTimes()).toEqual(toReminderTimes('2026-05-10'));
     expect(selectHasSyncFailed(app.store.getState())).toBe(false);
     expect(selectIsPermissionDenied(app.store.getState())).toBe(false);
   });
@@ -81,7 +80,7 @@ describe('after a write', () => {
   it('follows a change of lead days', async () => {
     const app = await launchStore({ dataset: { appeals: [appeal] } });
     await app.dispatchAndSync(updateSettings({ reminderLeadDays: [3] }));
-    expect(app.listTimes()).toEqual(toNineOClock('2027-01-15'));
+    expect(app.listTimes()).toEqual(toReminderTimes('2027-01-15'));
   });
 
   it('cancels everything when reminders are switched off', async () => {
@@ -121,7 +120,7 @@ describe('at launch', () => {
 
     await relaunchStore(app.services);
 
-    expect(app.listTimes()).toEqual(toNineOClock('2026-05-05', '2026-05-11'));
+    expect(app.listTimes()).toEqual(toReminderTimes('2026-05-05', '2026-05-11'));
   });
 
   it('recreates triggers that the notifier still lists', async () => {
@@ -140,7 +139,7 @@ describe('with 70 follow-ups on consecutive days', () => {
 
   it('schedules the earliest 50', async () => {
     const app = await launchStore({ dataset });
-    expect(app.listTimes()).toEqual(toNineOClock(...dates.slice(0, 50)));
+    expect(app.listTimes()).toEqual(toReminderTimes(...dates.slice(0, 50)));
   });
 
   it('lists all 70 as deadlines', async () => {
@@ -154,7 +153,7 @@ describe('with 70 follow-ups on consecutive days', () => {
 
     await relaunchStore(app.services);
 
-    expect(app.listTimes()).toEqual(toNineOClock(...dates.slice(20)));
+    expect(app.listTimes()).toEqual(toReminderTimes(...dates.slice(20)));
   });
 });
 

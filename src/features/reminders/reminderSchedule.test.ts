@@ -6,6 +6,7 @@ import {
   buildPrescription,
   type DatasetOverrides,
 } from '../../../dev/scenarios/buildRows';
+import { toReminderTimes } from '../../../test/support/reminderTimes';
 import { findReminderTarget } from './reminderId';
 import { buildReminderSchedule } from './reminderSchedule';
 
@@ -14,7 +15,6 @@ const NOW = new Date('2027-01-10T12:00');
 const buildSchedule = (dataset: DatasetOverrides) =>
   buildReminderSchedule(buildDataset(dataset), NOW);
 const listTimes = (dataset: DatasetOverrides) => buildSchedule(dataset).map(({ time }) => time);
-const toNineOClock = (...dates: string[]) => dates.map(date => new Date(`${date}T09:00`));
 
 const appeal = buildAppeal({ deadline: '2027-01-18' });
 const followUp = buildFollowUp({
@@ -34,7 +34,7 @@ const everyKind: DatasetOverrides = {
 
 describe('filing deadlines', () => {
   it('has a reminder 7 days and 1 day before by default', () => {
-    expect(listTimes({ appeals: [appeal] })).toEqual(toNineOClock('2027-01-11', '2027-01-17'));
+    expect(listTimes({ appeals: [appeal] })).toEqual(toReminderTimes('2027-01-11', '2027-01-17'));
   });
 
   it('says how many days are left', () => {
@@ -52,7 +52,7 @@ describe('filing deadlines', () => {
   it('keeps only the follow-up once the appeal is submitted', () => {
     expect(
       listTimes({ appeals: [{ ...appeal, status: 'submitted' }], followUps: [followUp] }),
-    ).toEqual(toNineOClock('2027-02-01'));
+    ).toEqual(toReminderTimes('2027-02-01'));
   });
 
   it.each(['approved', 'withdrawn'] as const)('has no reminder once the appeal is %s', status => {
@@ -69,13 +69,13 @@ describe('filing deadlines', () => {
       confirmationNumber: null,
     } as const;
     expect(listTimes({ appeals: [{ ...appeal, status: 'escalated', escalation }] })).toEqual(
-      toNineOClock('2027-04-28', '2027-05-04'),
+      toReminderTimes('2027-04-28', '2027-05-04'),
     );
   });
 
   it('adds a reminder on snoozedUntil', () => {
     expect(listTimes({ appeals: [{ ...appeal, snoozedUntil: '2027-01-13' }] })).toEqual(
-      toNineOClock('2027-01-11', '2027-01-13', '2027-01-17'),
+      toReminderTimes('2027-01-11', '2027-01-13', '2027-01-17'),
     );
   });
 
@@ -102,7 +102,7 @@ it('has no reminder for a completed follow-up', () => {
 it('has a renewal reminder 30 days before approvedThrough', () => {
   expect(
     listTimes({ prescriptions: [{ ...prescription, approvedThrough: '2027-06-30' }] }),
-  ).toEqual(toNineOClock('2027-05-31'));
+  ).toEqual(toReminderTimes('2027-05-31'));
 });
 
 describe('refills', () => {
@@ -114,7 +114,7 @@ describe('refills', () => {
   });
 
   it('has a reminder 5 days before the supply runs out', () => {
-    expect(listTimes({ ...records, settings })).toEqual(toNineOClock('2027-01-24'));
+    expect(listTimes({ ...records, settings })).toEqual(toReminderTimes('2027-01-24'));
   });
 
   it('has no reminder if the prescription ends before the supply does', () => {

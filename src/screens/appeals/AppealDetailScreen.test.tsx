@@ -1,18 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { type AppealFixture, buildAppealDataset } from '../../../test/support/createAppealStore';
-import { advanceTime, fillField, pressControl, renderApp } from '../../../test/support/renderApp';
+import { listScheduledTimes, toReminderTimes } from '../../../test/support/reminderTimes';
+import {
+  advanceTime,
+  chooseMenuAction,
+  fillField,
+  pressControl,
+  renderApp,
+} from '../../../test/support/renderApp';
 
 const openAppeal = async (fixture: AppealFixture, now?: string) => {
   const services = await renderApp({ dataset: buildAppealDataset(fixture), now });
   await pressControl('Appeals', 'tab');
   await pressControl(/Step therapy/);
   return services;
-};
-
-const chooseMenuAction = async (label: string) => {
-  await pressControl('More actions');
-  await pressControl(label);
 };
 
 const getDeadlineField = () => screen.getByLabelText('Deadline for this step');
@@ -172,8 +174,5 @@ it('reschedules the reminders when the window changes from 180 to 60 days', asyn
   await fillField('Days to appeal', '60');
   await pressControl('Save');
   await advanceTime();
-  expect(notifier.getScheduled().map(({ date }) => date)).toEqual([
-    new Date('2025-03-04T09:00'),
-    new Date('2025-03-10T09:00'),
-  ]);
+  expect(listScheduledTimes(notifier)).toEqual(toReminderTimes('2025-03-04', '2025-03-10'));
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildAppeal, buildPayment, buildPrescription } from '../../../dev/scenarios/buildRows';
 import { buildBackupText } from '../../../test/support/backupFiles';
 import type { TestServices } from '../../../test/support/createTestServices';
+import { listScheduledTimes, toReminderTimes } from '../../../test/support/reminderTimes';
 import { advanceTime, pressControl, renderApp } from '../../../test/support/renderApp';
 import {
   chooseBackupFile,
@@ -89,8 +90,7 @@ it('schedules reminders at the restored lead days 14 and 3', async () => {
 
   await exportDeleteAndRestore(services);
 
-  expect(services.notifier.getScheduled().map(({ date }) => date)).toEqual([
-    new Date('2027-01-26T09:00'),
-    new Date('2027-02-06T09:00'),
-  ]);
+  expect(listScheduledTimes(services.notifier)).toEqual(
+    toReminderTimes('2027-01-26', '2027-02-06'),
+  );
 });

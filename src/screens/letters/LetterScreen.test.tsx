@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import {
   buildAppeal,
   buildLetterVersion,
@@ -10,6 +10,8 @@ import { buildAnsweredAppeal } from '../../../test/support/buildAnsweredAppeal';
 import type { TestServices } from '../../../test/support/createTestServices';
 import {
   advanceTime,
+  changeAppState,
+  chooseMenuAction,
   fillField,
   launchApp,
   pressControl,
@@ -36,11 +38,6 @@ const openLetter = async (dataset?: DatasetOverrides) => {
 const typeLetter = async (body: string) => {
   await pressControl('Edit');
   await fillField('Letter text', body);
-};
-
-const chooseMenuAction = async (name: RegExp) => {
-  await pressControl('More actions');
-  await pressControl(name);
 };
 
 const readStoredRows = ({ database }: TestServices) => readDataset(database);
@@ -126,9 +123,7 @@ describe('editing', () => {
     const services = await openLetter();
     await typeLetter('My own words');
 
-    const listeners = jest.mocked(AppState.addEventListener).mock.calls;
-    act(() => listeners.forEach(([, listener]) => listener('background')));
-    await advanceTime();
+    await changeAppState('background');
 
     expect((await readStoredRows(services)).letterDrafts).toMatchObject([{ body: 'My own words' }]);
   });

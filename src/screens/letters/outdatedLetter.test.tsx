@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildAppeal } from '../../../dev/scenarios/buildRows';
 import { buildScenarioLetter } from '../../../dev/scenarios/buildScenarioLetter';
-import { pressControl, renderApp } from '../../../test/support/renderApp';
+import { chooseMenuAction, pressControl, renderApp } from '../../../test/support/renderApp';
 
 const WARNING = 'This letter is older than your answers';
 const UPDATED_TEXT = /Reference number: PA-NEW/;
@@ -20,8 +20,7 @@ const openAppealDetail = async () => {
 const openStoredVersion = async () => {
   await openAppealDetail();
   await pressControl('Edit letter');
-  await pressControl('More actions');
-  await pressControl(/^Version 1/);
+  await chooseMenuAction(/^Version 1/);
 };
 
 it('makes the update the next step on appeal detail', async () => {

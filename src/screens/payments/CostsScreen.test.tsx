@@ -5,6 +5,8 @@ import { buildPayment, buildPrescription } from '../../../dev/scenarios/buildRow
 import { advanceTime, pressControl, renderApp } from '../../../test/support/renderApp';
 import { MAX_AMOUNT_CENTS } from '../../shared/money';
 
+const PROGRESS_DELAY_MS = 300;
+
 const prescription = buildPrescription();
 
 const openCosts = async (...fills: [fillDate: string, amountCents: number][]) => {
@@ -152,7 +154,7 @@ describe('statement', () => {
     jest.spyOn(pdfRenderer, 'renderPdf').mockReturnValue(new Promise(() => undefined));
 
     await pressControl(/^PDF/);
-    await advanceTime(300);
+    await advanceTime(PROGRESS_DELAY_MS);
 
     expect(screen.getByText('Preparing your statement')).toBeOnTheScreen();
   });

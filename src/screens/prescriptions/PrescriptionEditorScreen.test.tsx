@@ -8,7 +8,8 @@ import {
 } from '../../../dev/scenarios/buildRows';
 import { createFakeDrugSearch } from '../../../test/support/createFakeDrugSearch';
 import type { TestServices } from '../../../test/support/createTestServices';
-import { advanceTime, fillField, pressControl, renderApp } from '../../../test/support/renderApp';
+import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
+import { typeDrugName } from '../../../test/support/typeDrugName';
 import { readRecords } from '../../features/database/readDatabase';
 
 const openEditor = async (buttonName: string | RegExp, dataset: DatasetOverrides = {}) => {
@@ -19,8 +20,7 @@ const openEditor = async (buttonName: string | RegExp, dataset: DatasetOverrides
 };
 
 const pickDrug = async (drugName: string) => {
-  await fillField('Drug name', drugName.slice(0, 3));
-  await advanceTime(400);
+  await typeDrugName(drugName.slice(0, 3));
   await pressControl(new RegExp(`^${drugName}`));
 };
 
@@ -79,8 +79,7 @@ describe('a new prescription', () => {
   it('saves free text while a search is pending', async () => {
     const services = await openEditor('Add a prescription');
     services.drugSearch.search = createFakeDrugSearch({ delayMs: 10_000 }).search;
-    await fillField('Drug name', 'Test drug');
-    await advanceTime(400);
+    await typeDrugName('Test drug');
 
     const { prescriptions } = await saveForm(services);
 

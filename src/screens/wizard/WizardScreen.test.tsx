@@ -1,37 +1,30 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAppeal } from '../../../dev/scenarios/buildRows';
-import { answerWizard } from '../../../test/support/answerWizard';
-import type { TestOptions, TestServices } from '../../../test/support/createTestServices';
+import type { TestServices } from '../../../test/support/createTestServices';
 import {
   advanceTime,
+  changeAppState,
+  chooseMenuAction,
   fillField,
   launchApp,
   pressControl,
   renderApp,
 } from '../../../test/support/renderApp';
+import { answerWizard, openWizard } from '../../../test/support/wizardFlows';
 import { AUTOSAVE_DELAY_MS } from '../../features/wizard/createDraftWriter';
 import { readRecords } from '../../features/database/readDatabase';
-
-const openWizard = () => pressControl('New appeal');
-
-const renderWizard = async (options?: TestOptions) => {
-  const services = await renderApp({ dataset: {}, ...options });
-  await openWizard();
-  return services;
-};
 
 const relaunchWizard = async (services: TestServices) => {
   screen.unmount();
   await launchApp(services);
-  await openWizard();
+  await pressControl('New appeal');
 };
 
 const getHeading = (name: string) => screen.getByRole('heading', { name });
 
 describe('questions', () => {
   it('shows an inline error for a blank drug name', async () => {
-    await renderWizard();
+    await openWizard();
 
     await pressControl('Continue');
 
@@ -39,7 +32,7 @@ describe('questions', () => {
   });
 
   it('requires a plan type, which is not preselected', async () => {
-    await renderWizard();
+    await openWizard();
     await answerWizard({}, { until: 'plan' });
     await fillField('Insurer', 'Harbor Health');
 
@@ -49,7 +42,7 @@ describe('questions', () => {
   });
 
   it('shows the computed deadline, and says when it has passed', async () => {
-    await renderWizard();
+    await openWizard();
 
     await answerWizard({ denialDate: '2025-01-10' }, { until: 'deadline' });
 
@@ -58,7 +51,7 @@ describe('questions', () => {
   });
 
   it('creates one appeal and advances one question for a double tap on Continue', async () => {
-    const { database } = await renderWizard();
+    const { database } = await openWizard();
     await answerWizard({}, { until: 'deadline' });
     const continueButton = screen.getByRole('button', { name: 'Continue' });
 
@@ -72,7 +65,7 @@ describe('questions', () => {
   });
 
   it('keeps the question and its text when the write fails', async () => {
-    const { database } = await renderWizard();
+    const { database } = await openWizard();
     await fillField('Drug name', 'Wegovy');
     jest.spyOn(database, 'executeBatch').mockRejectedValueOnce(new Error('disk I/O error'));
 
@@ -83,7 +76,7 @@ describe('questions', () => {
   });
 
   it('offers a follow-up to someone without a written denial', async () => {
-    await renderWizard();
+    await openWizard();
     await answerWizard({}, { until: 'notice' });
 
     await pressControl('Add a follow-up instead');
@@ -94,7 +87,7 @@ describe('questions', () => {
 
 describe('autosave', () => {
   it('stores typed text after the autosave delay', async () => {
-    const { database } = await renderWizard();
+    const { database } = await openWizard();
     await fillField('Drug name', 'Weg');
     expect((await readRecords(database)).wizardDrafts).toEqual([]);
 
@@ -105,19 +98,17 @@ describe('autosave', () => {
   });
 
   it('stores typed text at once when the app goes to the background', async () => {
-    const { database } = await renderWizard();
+    const { database } = await openWizard();
     await fillField('Drug name', 'Weg');
 
-    const listeners = jest.mocked(AppState.addEventListener).mock.calls;
-    act(() => listeners.forEach(([name, listener]) => name === 'change' && listener('background')));
-    await advanceTime();
+    await changeAppState('background');
 
     const [draft] = (await readRecords(database)).wizardDrafts;
     expect(draft.fieldValues).toEqual({ drugName: 'Weg' });
   });
 
   it('resumes at the same question with its invalid text after a relaunch', async () => {
-    const services = await renderWizard();
+    const services = await openWizard();
     await answerWizard({}, { until: 'notice' });
     await fillField('Denial date', '12/1');
 
@@ -127,7 +118,7 @@ describe('autosave', () => {
   });
 
   it('goes back one question at a time after resuming', async () => {
-    const services = await renderWizard();
+    const services = await openWizard();
     await answerWizard({}, { until: 'notice' });
     await relaunchWizard(services);
 
@@ -138,10 +129,10 @@ describe('autosave', () => {
   });
 
   it('clears the draft on Start over', async () => {
-    const { database } = await renderWizard();
+    const { database } = await openWizard();
     await fillField('Drug name', 'Weg');
     await pressControl('Save and close');
-    await openWizard();
+    await pressControl('New appeal');
 
     await pressControl('Start over');
     fireEvent.press(screen.getAllByRole('button', { name: 'Start over' }).at(-1)!);
@@ -154,7 +145,7 @@ describe('autosave', () => {
 
 describe('review', () => {
   it('blocks Generate and links to each missing answer', async () => {
-    await renderWizard();
+    await openWizard();
     await answerWizard({ memberId: '', priorTreatments: '  ' });
 
     await pressControl('Generate letter');
@@ -165,7 +156,7 @@ describe('review', () => {
   });
 
   it('returns to the review after an edit', async () => {
-    await renderWizard();
+    await openWizard();
     await answerWizard({ priorTreatments: '' });
     await pressControl(/^Edit Prior treatments/);
 
@@ -177,7 +168,7 @@ describe('review', () => {
   });
 
   it('stores an edit that the user leaves by going back', async () => {
-    const { database } = await renderWizard();
+    const { database } = await openWizard();
     await answerWizard();
     await pressControl(/^Edit Diagnosis/);
 
@@ -188,7 +179,7 @@ describe('review', () => {
   });
 
   it('asks for the window again after the level changes', async () => {
-    await renderWizard();
+    await openWizard();
     await answerWizard();
     await pressControl(/^Edit Kind of appeal/);
 
@@ -199,7 +190,7 @@ describe('review', () => {
   });
 
   it('opens the letter above the appeal, without the wizard', async () => {
-    await renderWizard();
+    await openWizard();
     await answerWizard();
 
     await pressControl('Generate letter');
@@ -213,8 +204,7 @@ describe('review', () => {
     const { database } = await renderApp({ dataset: { appeals: [buildAppeal()] } });
     await pressControl('Appeals', 'tab');
     await pressControl(/Zepbound/);
-    await pressControl('More actions');
-    await pressControl('Edit your answers');
+    await chooseMenuAction('Edit your answers');
     await pressControl(/^Edit Member details/);
 
     await fillField('Member ID', 'NEW-1');
