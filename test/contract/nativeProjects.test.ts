@@ -66,6 +66,10 @@ describe('Android project', () => {
     expect(releaseBuildType).toContain('signingConfig = signingConfigs.findByName("release")');
   });
 
+  it('enables edge-to-edge on every Android version', () => {
+    expect(readText('android/gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
+  });
+
   it('has the notification icon that the notifier names', () => {
     expect(existsSync('android/app/src/main/res/drawable/ic_notification.xml')).toBe(true);
   });
@@ -97,6 +101,17 @@ describe('iOS project', () => {
     expect(readText('ios/CoverTrail/AppDelegate.swift')).toMatch(
       /class SceneDelegate.*UIWindow\(windowScene: windowScene\).*startReactNative/s,
     );
+  });
+
+  it('targets the iPad in the debug and release configurations', () => {
+    const project = readText('ios/CoverTrail.xcodeproj/project.pbxproj');
+    expect(project.match(/(?<=TARGETED_DEVICE_FAMILY = )[^;]+/g)).toEqual(['"1,2"', '"1,2"']);
+  });
+
+  it('declares the four orientations that iPad multitasking requires', () => {
+    const [, orientations] =
+      readText('ios/CoverTrail/Info.plist').match(/~ipad<\/key>(.*?)<\/array>/s) ?? [];
+    expect(new Set(orientations.match(/UIInterfaceOrientation\w+/g)).size).toBe(4);
   });
 
   it('declares no collected data', () => {

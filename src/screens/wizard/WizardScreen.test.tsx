@@ -41,7 +41,7 @@ describe('questions', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose how you get this plan.');
   });
 
-  it('shows the computed deadline, and says when it has passed', async () => {
+  it('shows a computed deadline in the past with a warning', async () => {
     await openWizard();
 
     await answerWizard({ denialDate: '2025-01-10' }, { until: 'deadline' });
@@ -199,20 +199,30 @@ describe('review', () => {
 
     expect(getHeading('Timeline')).toBeOnTheScreen();
   });
+});
 
-  it('edits the answers of an appeal whose prescription and plan were deleted', async () => {
+describe('editing an appeal whose prescription and plan were deleted', () => {
+  const editMemberId = async () => {
     const { database } = await renderApp({ dataset: { appeals: [buildAppeal()] } });
     await pressControl('Appeals', 'tab');
     await pressControl(/Zepbound/);
     await chooseMenuAction('Edit your answers');
     await pressControl(/^Edit Member details/);
-
     await fillField('Member ID', 'NEW-1');
     await pressControl('Done');
     await pressControl('Save and close');
+    return readRecords(database);
+  };
 
-    const { appeals, wizardDrafts } = await readRecords(database);
+  it('stores the answer in planSnapshot', async () => {
+    const { appeals } = await editMemberId();
+
     expect(appeals[0].planSnapshot.memberId).toBe('NEW-1');
+  });
+
+  it('leaves no wizard draft after closing', async () => {
+    const { wizardDrafts } = await editMemberId();
+
     expect(wizardDrafts).toEqual([]);
   });
 });
