@@ -20,7 +20,7 @@ const writeOutput = (path: string, content: string | Buffer) => {
   writeFileSync(path, content);
 };
 
-/** A white logo, centred in a square of `viewportSize` logo units. */
+/** A white logo, centered in a square of `viewportSize` logo units. */
 const renderVectorDrawable = (sizeDp: number, viewportSize: number) => {
   const offset = (viewportSize - LOGO_SIZE) / 2;
   return `<!-- ${GENERATED_NOTICE} -->

@@ -34,7 +34,7 @@ export const buildExtremeDataset = (today: CalendarDate): Dataset => {
     approvedThrough: addCalendarDays(today, 20),
   });
   const denialDate = addCalendarDays(today, -190);
-  const cases = APPEAL_STATUSES.map(status =>
+  const histories = APPEAL_STATUSES.map(status =>
     buildAppealHistory(
       buildAppeal({
         status,
@@ -49,7 +49,7 @@ export const buildExtremeDataset = (today: CalendarDate): Dataset => {
       addCalendarDays(today, -30),
     ),
   );
-  const appeals = cases.map(({ appeal }) => appeal);
+  const appeals = histories.map(({ appeal }) => appeal);
 
   return buildDataset({
     plans: [plan],
@@ -64,7 +64,7 @@ export const buildExtremeDataset = (today: CalendarDate): Dataset => {
       }),
     ),
     appeals,
-    statusChanges: cases.flatMap(({ statusChanges }) => statusChanges),
+    statusChanges: histories.flatMap(({ statusChanges }) => statusChanges),
     letterVersions: appeals
       .filter(({ status }) => status !== 'draft')
       .map(appeal => buildScenarioLetter(appeal)),

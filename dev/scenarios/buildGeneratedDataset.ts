@@ -40,8 +40,8 @@ export const buildGeneratedDataset = (
   const getRandomInteger = (limit: number) =>
     (randomState = (randomState * 48_271) % 2_147_483_647) % limit;
   const pickItem = <Item>(items: readonly Item[]) => items[getRandomInteger(items.length)] as Item;
-  const pickPastDate = (minDays: number, maxDays: number) =>
-    addCalendarDays(today, -minDays - getRandomInteger(maxDays - minDays));
+  const pickDate = (minDaysAgo: number, maxDaysAgo: number) =>
+    addCalendarDays(today, -minDaysAgo - getRandomInteger(maxDaysAgo - minDaysAgo));
 
   const plans = [
     buildPlan({ deductibleCents: 150_000, oopMaxCents: 600_000 }),
@@ -53,7 +53,7 @@ export const buildGeneratedDataset = (
       strength: pickItem(STRENGTHS),
       planId: pickItem(plans).id,
       startDate: addCalendarDays(today, -HISTORY_DAYS),
-      endDate: index % 4 === 0 ? null : pickPastDate(1, 60),
+      endDate: index % 4 === 0 ? null : pickDate(1, 60),
     }),
   );
   const payments = createList(600 * scale, () => {
@@ -62,16 +62,16 @@ export const buildGeneratedDataset = (
       prescriptionId: id,
       planId,
       strength,
-      fillDate: pickPastDate(0, HISTORY_DAYS),
+      fillDate: pickDate(0, HISTORY_DAYS),
       amountCents: getRandomInteger(120_000),
       pharmacy: pickItem(PHARMACIES),
       savingsCardUsed: pickItem([true, false]),
     });
   });
-  const cases = createList(50 * scale, () => {
+  const histories = createList(50 * scale, () => {
     const prescription = pickItem(prescriptions);
     const plan = pickItem(plans);
-    const denialDate = pickPastDate(15, 200);
+    const denialDate = pickDate(15, 200);
     const appeal = buildAppeal({
       prescriptionId: prescription.id,
       drugNameSnapshot: prescription.drugName,
@@ -86,20 +86,18 @@ export const buildGeneratedDataset = (
     });
     return buildAppealHistory(appeal, denialDate);
   });
-  const appeals = cases.map(({ appeal }) => appeal);
+  const appeals = histories.map(({ appeal }) => appeal);
 
   return buildDataset({
     plans,
     prescriptions,
     payments,
     appeals,
-    statusChanges: cases.flatMap(({ statusChanges }) => statusChanges),
+    statusChanges: histories.flatMap(({ statusChanges }) => statusChanges),
     letterVersions: appeals.flatMap(appeal =>
       createList(3, index => buildScenarioLetter(appeal, index + 1)),
     ),
-    followUps: appeals.map(({ id }) =>
-      buildFollowUp({ appealId: id, dueDate: pickPastDate(-90, 5) }),
-    ),
+    followUps: appeals.map(({ id }) => buildFollowUp({ appealId: id, dueDate: pickDate(-90, 5) })),
     settings: { hasRequestedPermission: true },
   });
 };

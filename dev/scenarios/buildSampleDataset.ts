@@ -69,7 +69,7 @@ export const buildSampleDataset = (today: CalendarDate): Dataset => {
       }),
     );
 
-  const buildCase = (
+  const buildHistory = (
     prescription: Prescription,
     startDaysAgo: number,
     overrides: Partial<Appeal>,
@@ -86,27 +86,27 @@ export const buildSampleDataset = (today: CalendarDate): Dataset => {
       getPastDate(startDaysAgo),
     );
 
-  const approvedCase = buildCase(wegovy, 300, {
+  const approvedHistory = buildHistory(wegovy, 300, {
     status: 'approved',
     denialDate: getPastDate(305),
     referenceNo: 'PA-31208',
     denialReason: 'not_medically_necessary',
     denialReasonText: 'The records sent do not show that this drug is medically necessary.',
   });
-  const reviewCase = buildCase(wegovy, 20, {
+  const underReviewHistory = buildHistory(wegovy, 20, {
     status: 'under_review',
     denialDate: getPastDate(135),
     referenceNo: 'PA-41952',
     denialReason: 'quantity_limit',
     denialReasonText: 'This strength is limited to one fill in 180 days.',
   });
-  const readyCase = buildCase(zepbound, 5, {
+  const readyHistory = buildHistory(zepbound, 5, {
     status: 'ready',
     denialDate: getPastDate(172),
     denialReasonText: 'You must try two preferred drugs first.',
   });
-  const cases = [approvedCase, reviewCase, readyCase];
-  const reviewAppealId = reviewCase.appeal.id;
+  const histories = [approvedHistory, underReviewHistory, readyHistory];
+  const underReviewAppealId = underReviewHistory.appeal.id;
 
   return buildDataset({
     plans: [plan],
@@ -134,13 +134,13 @@ export const buildSampleDataset = (today: CalendarDate): Dataset => {
         [6, 49_900],
       ]),
     ],
-    appeals: cases.map(({ appeal }) => appeal),
-    statusChanges: cases.flatMap(({ statusChanges }) => statusChanges),
-    letterVersions: cases.map(({ appeal }) => buildScenarioLetter(appeal)),
+    appeals: histories.map(({ appeal }) => appeal),
+    statusChanges: histories.flatMap(({ statusChanges }) => statusChanges),
+    letterVersions: histories.map(({ appeal }) => buildScenarioLetter(appeal)),
     callLogs: [
       {
         id: createId(),
-        appealId: reviewAppealId,
+        appealId: underReviewAppealId,
         callDate: getPastDate(9),
         contactName: 'Denise, member services',
         referenceNo: 'C-88213',
@@ -150,13 +150,13 @@ export const buildSampleDataset = (today: CalendarDate): Dataset => {
     ],
     followUps: [
       buildFollowUp({
-        appealId: reviewAppealId,
+        appealId: underReviewAppealId,
         dueDate: getPastDate(2),
         title: 'Call the plan for a status',
       }),
       buildFollowUp({
-        appealId: reviewAppealId,
-        dueDate: getPastDate(-16),
+        appealId: underReviewAppealId,
+        dueDate: addCalendarDays(today, 16),
         title: 'Plan’s answer expected',
       }),
     ],

@@ -13,7 +13,7 @@ const dataset = { prescriptions: [prescription], payments };
 
 const expectHomeWithPayments = () => expect(screen.getAllByText('$300.00')).not.toHaveLength(0);
 
-it('shows a skeleton until the database answers', async () => {
+it('shows a skeleton while the first query is pending', async () => {
   const services = await createTestServices();
   services.database.query = () => new Promise(() => undefined);
   await launchApp(services);
@@ -93,7 +93,7 @@ describe('after a render error', () => {
     expect(JSON.parse(documentPicker.savedFiles[0]!.content).data.payments).toEqual(payments);
   });
 
-  it('returns to Home on retry once the cause is gone', async () => {
+  it('returns to Home on retry once the locale is valid', async () => {
     const services = await launchWithRenderError();
     services.locale.getLanguageTag = () => 'en-US';
     await resumeApp();

@@ -7,10 +7,10 @@ import { writeScenario } from './writeScenario';
 
 export type Write = AppThunk<Promise<unknown>>;
 
-// Frozen timers keep the reminder listener from writing between the assertions.
+// Fake timers keep the reminder listener from writing between the assertions.
 beforeEach(installFakeTimers);
 
-/** Runs the setup writes, then arms a failure at `failingIndex` for the write under test. */
+/** Runs the setup writes, then injects a failure at `failingIndex` of the last write. */
 export const prepareWrite = async (writes: Write[], failingIndex = Infinity) => {
   const { store, services } = await createTestStore({ dataset: writeScenario });
   const { database } = services;

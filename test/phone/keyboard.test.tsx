@@ -143,24 +143,22 @@ describe('return key', () => {
   });
 });
 
-describe('prefilled text', () => {
-  it('is selected on focus, explicitly on iOS and natively on Android', async () => {
-    // React Native's TextInput mock lacks this method.
-    const setSelection = jest.fn();
-    Object.assign(TextInput.prototype, { setSelection });
-    await openPaymentEditor();
-    fireEvent(screen.getByLabelText('Days’ supply'), 'focus');
-    expect(getInputProps('Days’ supply').selectTextOnFocus).toBe(true);
-    expect(setSelection.mock.calls).toEqual(Platform.OS === 'ios' ? [[0, '28'.length]] : []);
-  });
+it('selects prefilled text on focus, explicitly on iOS and natively on Android', async () => {
+  // React Native's TextInput mock lacks this method.
+  const setSelection = jest.fn();
+  Object.assign(TextInput.prototype, { setSelection });
+  await openPaymentEditor();
+  fireEvent(screen.getByLabelText('Days’ supply'), 'focus');
+  expect(getInputProps('Days’ supply').selectTextOnFocus).toBe(true);
+  expect(setSelection.mock.calls).toEqual(Platform.OS === 'ios' ? [[0, '28'.length]] : []);
+});
 
-  it('is blurred before the next payment focuses its date', async () => {
-    await openPaymentEditor();
-    await fillField('Amount paid', '25');
-    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
-    await pressControl('Save and add another');
-    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
-  });
+it('dismisses the keyboard on Save and add another', async () => {
+  await openPaymentEditor();
+  await fillField('Amount paid', '25');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await pressControl('Save and add another');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('passes the edited letter to the native input after a theme change', async () => {

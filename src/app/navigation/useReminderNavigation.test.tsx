@@ -40,7 +40,7 @@ it('opens Prescriptions for a refill reminder', async () => {
   expect(screen.getByRole('tab', { name: 'Prescriptions', selected: true })).toBeOnTheScreen();
 });
 
-it('says so when the record of the reminder is deleted', async () => {
+it('shows a toast when the record of the reminder was deleted', async () => {
   await pressReminder(getFilingReminderId('deleted', 7));
   expect(screen.getByRole('alert')).toHaveTextContent(/has been deleted/);
 });

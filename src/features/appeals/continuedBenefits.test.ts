@@ -13,7 +13,7 @@ const createMedicaidAppeal = async (values = {}) => {
   return wizard;
 };
 
-it('moves with a denialDate that the wizard corrects', async () => {
+it('moves the follow-up with a denialDate that the wizard corrects', async () => {
   const { answerQuestion, readStoredRecords } = await createMedicaidAppeal();
 
   await answerQuestion('notice', { denialDate: '1/3/2027' });
@@ -21,7 +21,7 @@ it('moves with a denialDate that the wizard corrects', async () => {
   expect((await readStoredRecords()).followUps).toMatchObject([{ dueDate: '2027-01-13' }]);
 });
 
-it('moves with a denialDate that updateDenial corrects', async () => {
+it('moves the follow-up with a denialDate that updateDenial corrects', async () => {
   const { store, readAppeal, readStoredRecords } = await createMedicaidAppeal();
   const denial = { denialDate: '2027-01-03', appealWindowDays: 60, referenceNo: null };
 
@@ -40,7 +40,7 @@ it('keeps a dueDate that the user typed', async () => {
   expect((await readStoredRecords()).followUps).toMatchObject([{ dueDate: '2027-01-31' }]);
 });
 
-it('is found after a rename', async () => {
+it('finds the follow-up after its title changes', async () => {
   const { store, getContext } = await createMedicaidAppeal();
 
   await store.dispatch(saveFollowUp({ ...getContext().benefitsFollowUp, title: 'Call the state' }));

@@ -12,7 +12,7 @@ describe('calculateDeadline', () => {
     ['2025-01-10', 60, '2025-03-11'],
     ['2028-02-28', 1, '2028-02-29'],
     ['2026-12-31', 365, '2027-12-31'],
-  ])('adds to denialDate %s windowDays %i and returns %s', (denialDate, windowDays, expected) => {
+  ])('maps denialDate %s and windowDays %i to %s', (denialDate, windowDays, expected) => {
     expect(calculateDeadline(denialDate, windowDays)).toBe(expected);
   });
 

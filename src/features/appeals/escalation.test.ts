@@ -12,7 +12,7 @@ it('suggests no deadline after a decision by an external reviewer', () => {
   expect(suggestEscalationDeadline(appeal, 'external_review')).toBeNull();
 });
 
-it('offers second_appeal only after first_appeal', () => {
+it('does not offer second_appeal after a denied second_appeal', () => {
   const appeal = { ...deniedAppeal, level: 'second_appeal' as const };
   expect(getEscalationLevels(appeal)).toEqual(['external_review', 'hearing']);
 });

@@ -19,7 +19,7 @@ const denial = { decisionDate: '2027-01-08', note: null };
 const authorization = { approvedThrough: '2027-07-31', authorizationNumber: 'AU-2' };
 const hearing = { level: 'hearing', deadline: '2027-03-01' } as const;
 
-it('writes a StatusChange with each move', async () => {
+it('writes a StatusChange for a move from draft to withdrawn', async () => {
   const { store, getRecords } = await createAppealStore({ status: 'draft' });
   await store.dispatch(moveAppeal(APPEAL_ID, 'withdrawn'));
   expect(getRecords().statusChanges).toMatchObject([

@@ -82,7 +82,7 @@ describe('correctSubmission', () => {
     expect(getRecords().followUps).toMatchObject([{ dueDate: '2027-02-04' }]);
   });
 
-  it('survives the undo of a move that preceded the correction', async () => {
+  it('keeps the correction when an earlier move is undone', async () => {
     const { store, getAppeal } = await createAppealStore({ status: 'submitted' });
     await store.dispatch(moveAppeal(APPEAL_ID, 'under_review'));
     await store.dispatch(correctSubmission(APPEAL_ID, correction));

@@ -37,7 +37,7 @@ describe('accepted files', () => {
     expect(parseBackup(buildBackupText(data))).toHaveProperty('backup.data', data);
   });
 
-  it('accepts a payment dated after the backup, as a clock change leaves it', () => {
+  it('accepts a fillDate after createdAt, which a clock change can cause', () => {
     const payments = [{ ...dataset.payments[0]!, fillDate: '2031-06-01' }];
     expect(parseBackup(buildBackupText({ ...dataset, payments }))).toHaveProperty('backup');
   });
@@ -49,7 +49,8 @@ describe('accepted files', () => {
 });
 
 describe('rejected files', () => {
-  const withData = (data: object) => JSON.stringify({ ...json, data: { ...json.data, ...data } });
+  const buildEditedText = (data: object) =>
+    JSON.stringify({ ...json, data: { ...json.data, ...data } });
 
   it.each([
     ['whitespace', ' \n', 'empty'],
@@ -57,7 +58,7 @@ describe('rejected files', () => {
     ['JSON null', 'null', 'notBackup'],
     ['another app’s JSON', '{"format":"other","version":1}', 'notBackup'],
     ['a truncated backup', text.slice(0, -10), 'damaged'],
-    ['a missing table', withData({ payments: undefined }), 'damaged'],
+    ['a missing table', buildEditedText({ payments: undefined }), 'damaged'],
     ['repeated lead days', buildBackupText({ settings: { reminderLeadDays: [7, 7] } }), 'damaged'],
     ['version 0', JSON.stringify({ ...json, version: 0 }), 'damaged'],
     ['version 2', JSON.stringify({ format: json.format, version: 2 }), 'newerVersion'],
@@ -72,13 +73,17 @@ describe('rejected files', () => {
     { id: '../x' },
     { note: undefined },
   ])('locates a payment with %p', fields => {
-    expect(parseBackup(withData({ payments: [{ ...dataset.payments[0], ...fields }] }))).toEqual({
+    expect(
+      parseBackup(buildEditedText({ payments: [{ ...dataset.payments[0], ...fields }] })),
+    ).toEqual({
       problem: { cause: 'invalidRow', table: 'payments', rowIndex: 0 },
     });
   });
 
   it.each(TABLE_NAMES)('rejects a repeated id in %s', table => {
-    expect(parseBackup(withData({ [table]: [...dataset[table], ...dataset[table]] }))).toEqual({
+    expect(
+      parseBackup(buildEditedText({ [table]: [...dataset[table], ...dataset[table]] })),
+    ).toEqual({
       problem: { cause: 'duplicateRow', table, rowIndex: 1 },
     });
   });
@@ -88,7 +93,7 @@ describe('rejected files', () => {
       ...dataset.letterVersions,
       buildLetterVersion({ appealId: dataset.appeals[0]!.id }),
     ];
-    expect(parseBackup(withData({ letterVersions }))).toHaveProperty(
+    expect(parseBackup(buildEditedText({ letterVersions }))).toHaveProperty(
       'problem.cause',
       'duplicateRow',
     );
@@ -99,14 +104,14 @@ describe('rejected files', () => {
     ['prescriptions', 'payments'],
     ['appeals', 'statusChanges'],
   ])('rejects references to emptied %s', (parentTable, table) => {
-    expect(parseBackup(withData({ [parentTable]: [] }))).toEqual({
+    expect(parseBackup(buildEditedText({ [parentTable]: [] }))).toEqual({
       problem: { cause: 'missingParent', table, rowIndex: 0 },
     });
   });
 
   it.each([
     [
-      'a deadline that its window does not give',
+      'a deadline other than denialDate plus appealWindowDays',
       { appeals: [buildAppeal({ deadline: '2030-01-01' })] },
     ],
     ['a submitted appeal without submittedAt', { appeals: [buildAppeal({ status: 'submitted' })] }],

@@ -102,7 +102,7 @@ describe('isDuplicatePayment', () => {
     },
   );
 
-  it('is false for an edit that keeps the three values', () => {
+  it('is false for an edit that keeps prescriptionId, fillDate and amountCents', () => {
     expect(isDuplicatePayment({ ...payment, note: 'Late' }, [payment], payment)).toBe(false);
   });
 });

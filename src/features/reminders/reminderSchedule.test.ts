@@ -24,7 +24,7 @@ const followUp = buildFollowUp({
 });
 const prescription = buildPrescription();
 const payment = buildPayment({ prescriptionId: prescription.id, fillDate: '2027-01-01' });
-const everyKind: DatasetOverrides = {
+const datasetWithEveryKind: DatasetOverrides = {
   appeals: [appeal],
   followUps: [followUp],
   prescriptions: [{ ...prescription, approvedThrough: '2027-06-30' }],
@@ -37,7 +37,7 @@ describe('filing deadlines', () => {
     expect(listTimes({ appeals: [appeal] })).toEqual(toReminderTimes('2027-01-11', '2027-01-17'));
   });
 
-  it('says how many days are left', () => {
+  it('states the remaining days in the body', () => {
     const reminders = buildSchedule({
       appeals: [appeal],
       settings: { reminderLeadDays: [7, 1, 0] },
@@ -125,20 +125,22 @@ describe('refills', () => {
 
 it('is empty when notificationsOn is false', () => {
   const settings = { refillRemindersOn: true, notificationsOn: false };
-  expect(listTimes({ ...everyKind, settings })).toEqual([]);
+  expect(listTimes({ ...datasetWithEveryKind, settings })).toEqual([]);
 });
 
 it('names no drug, insurer or follow-up title in any kind of reminder', () => {
-  const texts = buildSchedule(everyKind).map(({ id, title, body }) => `${id} ${title} ${body}`);
+  const texts = buildSchedule(datasetWithEveryKind).map(
+    ({ id, title, body }) => `${id} ${title} ${body}`,
+  );
   expect(texts).toEqual(Array(5).fill(expect.not.stringMatching(/Zepbound|Harbor|BMI note/i)));
 });
 
 describe('findReminderTarget', () => {
-  const ids = buildSchedule(everyKind).map(({ id }) => id);
+  const ids = buildSchedule(datasetWithEveryKind).map(({ id }) => id);
 
   it('maps each kind of reminder to its screen', () => {
     const appealTarget = { type: 'appeal', appealId: appeal.id };
-    expect(ids.map(id => findReminderTarget(id, buildDataset(everyKind)))).toEqual([
+    expect(ids.map(id => findReminderTarget(id, buildDataset(datasetWithEveryKind)))).toEqual([
       appealTarget,
       appealTarget,
       { type: 'prescriptions' },

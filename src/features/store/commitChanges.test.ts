@@ -39,7 +39,7 @@ it('keeps the identity of tables that did not change', async () => {
   expect(store.getState().records.payments).toBe(payments);
 });
 
-it('shows each queued write the result of the previous one', async () => {
+it('passes each queued write the state after the previous one', async () => {
   const { store } = await createTestStore();
   const addNumberedPlan = commitChanges(({ records }) => [
     buildPlanInsert(`Plan ${records.plans.length}`),

@@ -58,7 +58,7 @@ describe('escalation', () => {
     await pressControl('Appeal again');
   };
 
-  it('clears a suggested deadline when the new level has no figure', async () => {
+  it('clears a suggested deadline when the new level has no default window', async () => {
     await openEscalation();
     await pressControl(/^External review/, 'radio');
     expect(getDeadlineField()).toHaveDisplayValue('04/11/2027');

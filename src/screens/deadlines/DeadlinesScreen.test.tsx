@@ -33,7 +33,7 @@ describe('completing a follow-up', () => {
     expect(screen.getByRole('button', { name: 'Mark done: Call the plan' })).toBeOnTheScreen();
   });
 
-  it('ignores a second tap that lands on the next row', async () => {
+  it('ignores the second tap of a double tap, which hits the next row', async () => {
     const nextFollowUp = buildFollowUp({ dueDate: '2027-01-21', title: 'Fax the labs' });
     const services = await openDeadlines({ followUps: [followUp, nextFollowUp] });
     await pressControl('Mark done: Call the plan');

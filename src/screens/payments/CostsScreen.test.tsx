@@ -44,7 +44,7 @@ describe('By month', () => {
     );
   });
 
-  it('shows the figure of a tapped bar', async () => {
+  it('shows the month of a tapped bar', async () => {
     await openCosts(['2026-06-02', 9000], ['2027-01-03', 1999]);
 
     await pressControl('June 2026, $90.00', 'radio');
@@ -58,7 +58,7 @@ describe('By month', () => {
     expect(screen.getByLabelText(/\$100\.00 in all.*June 2026, at \$90\.00/)).toBeOnTheScreen();
   });
 
-  it('draws a one-cent month taller than an empty one beside a huge month', async () => {
+  it('draws a one-cent month taller than an empty one beside a month of MAX_AMOUNT_CENTS', async () => {
     await openCosts(['2026-12-01', 1], ['2027-01-03', MAX_AMOUNT_CENTS]);
 
     const [emptyMonthValue, oneCentValue] = getBarValues().slice(-3);

@@ -21,7 +21,7 @@ it('omits a deadline that has passed', () => {
   expect(generatePrescriberRequest(buildAppeal(), '2027-05-31')).not.toContain('due by');
 });
 
-it('leaves no gap for answers that are still empty', () => {
+it('omits the names and phone number when the answers are empty', () => {
   expect(generatePrescriberRequest(buildAppeal({ answers: EMPTY_ANSWERS }), '2027-01-10')).toMatch(
     /^Hello,\n\n.*\n\nThank you\.$/s,
   );
