@@ -18,6 +18,7 @@ test('keeps the last of 60 lines visible, at a stable scroll offset, while typin
   await editor.press('a');
   const expectedDistance = await readDistanceToEnd();
 
+  // At 100 ms a key, the editor renders between the keystrokes.
   await editor.pressSequentially(' edited', { delay: 100 });
 
   await expect(editor).toBeInViewport({ ratio: 1 });

@@ -1,5 +1,5 @@
-import { answerWizard } from './answerWizard';
 import { expect, fillField, openPreview, pressControl, test } from './fixtures';
+import { answerWizard } from './wizardSteps';
 
 test('keeps a prescription, payments, a letter and its deadline across a reload', async ({
   page,

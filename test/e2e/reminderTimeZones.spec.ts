@@ -1,14 +1,8 @@
 import type { Page } from '@playwright/test';
+import { createTimeZoneSetter } from './createTimeZoneSetter';
 import { expect, fillField, openPreview, pressControl, test } from './fixtures';
 
-// Chromium accepts one time zone override at a time, so these tests own it instead of Playwright.
 test.use({ timezoneId: '' });
-
-/** Returns a function that changes the time zone of the running page. */
-const createTimeZoneSetter = async (page: Page) => {
-  const session = await page.context().newCDPSession(page);
-  return (timezoneId: string) => session.send('Emulation.setTimezoneOverride', { timezoneId });
-};
 
 const addFollowUp = async (page: Page, now: string, dueDate: string) => {
   await openPreview(page, { scenario: 'sample', now });
@@ -19,7 +13,7 @@ const addFollowUp = async (page: Page, now: string, dueDate: string) => {
   await pressControl(page, 'Save');
 };
 
-const resumeAt = (page: Page, now: string) =>
+const resumeApp = (page: Page, now: string) =>
   page.evaluate(time => {
     window.previewServices.clock.now = () => new Date(time);
     document.dispatchEvent(new Event('visibilitychange'));
@@ -44,7 +38,7 @@ test('a reminder stays at 9:00 local time after a move from New York to Los Ange
   await expectTriggersOn(page, '2026-06-19', ['2026-06-19T13:00:00.000Z']);
 
   await setTimeZone('America/Los_Angeles');
-  await resumeAt(page, '2026-06-15T12:00');
+  await resumeApp(page, '2026-06-15T12:00');
 
   await expectTriggersOn(page, '2026-06-19', ['2026-06-19T16:00:00.000Z']);
 });
@@ -62,7 +56,7 @@ test.describe('across the start of daylight saving time in New York', () => {
     ['2026-03-10T00:00', '1 day late'],
   ]) {
     test(`2026-03-09 reads "${label}" at ${now}`, async ({ page }) => {
-      await resumeAt(page, now);
+      await resumeApp(page, now);
       await expect(page.getByRole('button', { name: /Time zone check Follow-up/ })).toContainText(
         label,
       );

@@ -1,20 +1,10 @@
 import type { Page } from '@playwright/test';
 import { getDueStatus } from '../../src/features/deadlines/dueStatus';
 import { addCalendarDays, formatDate, toCalendarDate } from '../../src/shared/calendarDate';
+import { createTimeZoneSetter } from './createTimeZoneSetter';
 import { expect, fillField, openPreview, pressControl, test } from './fixtures';
 
-// Chromium rejects a second override, so these tests set the zone themselves.
 test.use({ timezoneId: '' });
-
-/** Returns a function that changes the page's time zone. */
-const createTimeZoneSetter = async (page: Page) => {
-  const session = await page.context().newCDPSession(page);
-  return async (timezoneId: string) => {
-    await session.send('Emulation.setTimezoneOverride', { timezoneId });
-    const appliedZone = await page.evaluate(() => Intl.DateTimeFormat().resolvedOptions().timeZone);
-    expect(appliedZone).toBe(timezoneId);
-  };
-};
 
 const logFirstPayment = async (page: Page, fillDate: string) => {
   await openPreview(page, { now: '2026-03-15T12:00' });

@@ -1,17 +1,11 @@
-import type { Page } from '@playwright/test';
 import { createWizardDriver } from '../support/createWizardDriver';
 import { getDenialCase } from '../support/denialCases';
-import { answerWizard, pressContinue } from './answerWizard';
 import { expect, fillField, openPreview, pressControl, test } from './fixtures';
+import { answerWizard, pressContinue, startFirstAppeal } from './wizardSteps';
 
 const MAX_TAP_COUNT = 30;
 // The system's notification prompt, which the preview does not show.
 const PERMISSION_TAP_COUNT = 1;
-
-const startFirstAppeal = async (page: Page) => {
-  await pressControl(page, 'I understand');
-  await pressControl(page, 'I got a denial');
-};
 
 test('turns a medical-necessity denial into a letter and a deadline on a fresh install', async ({
   page,

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { answerWizard } from '../answerWizard';
 import {
   chooseMenuAction,
   chooseStatus,
@@ -10,8 +9,16 @@ import {
   openAppeal,
   openAppealsTab,
 } from '../appealSteps';
+import { answerWizard } from '../wizardSteps';
 import type { ScreenState } from './screenState';
-import { chainSteps, failWrites, fill, press, type Step } from './steps';
+import {
+  chainSteps,
+  clickControl,
+  enterText,
+  failWrites,
+  scrollToHeading,
+  type Step,
+} from './steps';
 
 const defineState = (
   name: string,
@@ -35,28 +42,22 @@ const pickAction =
   (label: string): Step =>
   page =>
     chooseMenuAction(page, label);
-const scrollTo =
-  (heading: string): Step =>
-  page =>
-    page
-      .getByRole('heading', { name: heading, exact: true })
-      .evaluate(element => element.scrollIntoView());
 
 const openReady = openByStatus('Ready to send');
 const openUnderReview = openByStatus('Under review');
 const openDenied = [openUnderReview, (page: Page) => markDenied(page, '1/8/2027')];
 const openEscalated = [...openDenied, (page: Page) => escalateAppeal(page, 'External review')];
-const closeWizard = [press('Save and close'), press('Dismiss')];
+const closeWizard = [clickControl('Save and close'), clickControl('Dismiss')];
 
 const openPartDReady = [
-  press('I understand'),
+  clickControl('I understand'),
   openAppealsTab,
-  press('New appeal'),
+  clickControl('New appeal'),
   (page: Page) => answerWizard(page, { planType: 'medicare_part_d' }),
-  press('Generate letter'),
-  press('Save version'),
-  press('Dismiss'),
-  press('Back'),
+  clickControl('Generate letter'),
+  clickControl('Save version'),
+  clickControl('Dismiss'),
+  clickControl('Back'),
 ];
 const openPartDSubmitted = [
   ...openPartDReady,
@@ -78,22 +79,26 @@ const EXTREME = { scenario: 'extreme' };
 
 export const appealStates: ScreenState[] = [
   defineState('list', [openAppealsTab]),
-  defineState('list-empty', [press('I understand'), openAppealsTab], EMPTY),
-  defineState('list-no-matches', [openReady, page => markSubmitted(page, 'Fax'), press('Back')]),
+  defineState('list-empty', [clickControl('I understand'), openAppealsTab], EMPTY),
+  defineState('list-no-matches', [
+    openReady,
+    page => markSubmitted(page, 'Fax'),
+    clickControl('Back'),
+  ]),
   defineState(
     'list-only-unfinished',
     [
-      press('I understand'),
+      clickControl('I understand'),
       openAppealsTab,
-      press('New appeal'),
-      fill('Drug name', 'Wegovy'),
+      clickControl('New appeal'),
+      enterText('Drug name', 'Wegovy'),
       ...closeWizard,
     ],
     EMPTY,
   ),
   defineState('list-unfinished', [
     openAppealsTab,
-    press('New appeal'),
+    clickControl('New appeal'),
     page => answerWizard(page, { storedPrescription: 'Zepbound' }, { until: 'plan' }),
     ...closeWizard,
   ]),
@@ -104,9 +109,9 @@ export const appealStates: ScreenState[] = [
   defineState(
     'detail-unanswered',
     [
-      press('I understand'),
+      clickControl('I understand'),
       openAppealsTab,
-      press('New appeal'),
+      clickControl('New appeal'),
       page => answerWizard(page, {}, { until: 'diagnosis' }),
       ...closeWizard,
       openByStatus('Draft'),
@@ -117,9 +122,9 @@ export const appealStates: ScreenState[] = [
   defineState('detail-permission-denied', [openReady], { notifications: 'denied' }),
   defineState('detail-overdue', [openReady], EXTREME),
   defineState('detail-under-review', [openUnderReview]),
-  defineState('detail-timeline', [openUnderReview, scrollTo('Timeline')]),
-  defineState('detail-facts', [openUnderReview, scrollTo('Calls and messages')]),
-  defineState('detail-facts-extreme', [openReady, scrollTo('The denial')], EXTREME),
+  defineState('detail-timeline', [openUnderReview, scrollToHeading('Timeline')]),
+  defineState('detail-facts', [openUnderReview, scrollToHeading('Calls and messages')]),
+  defineState('detail-facts-extreme', [openReady, scrollToHeading('The denial')], EXTREME),
   defineState('detail-answer-late', openPartDSubmitted, EMPTY),
   defineState('detail-denied', openDenied),
   defineState('detail-escalated', openEscalated),
@@ -134,79 +139,83 @@ export const appealStates: ScreenState[] = [
   defineState('detail-undone', [
     openUnderReview,
     pickAction('Undo'),
-    press('Undo'),
-    scrollTo('Timeline'),
+    clickControl('Undo'),
+    scrollToHeading('Timeline'),
   ]),
   // Deletion closes appeal detail, unless a form with unsaved text blocks the navigation.
   defineState('detail-missing', [
     openReady,
     deferWrites,
     pickAction('Delete appeal'),
-    press('Delete'),
-    press(/^Log a call/),
-    fill('What was said', 'The fax arrived.'),
+    clickControl('Delete'),
+    clickControl(/^Log a call/),
+    enterText('What was said', 'The fax arrived.'),
     resumeWrites,
-    press('Keep editing'),
-    press('Dismiss'),
-    press('Back'),
-    press('Discard'),
+    clickControl('Keep editing'),
+    clickControl('Dismiss'),
+    clickControl('Back'),
+    clickControl('Discard'),
   ]),
 
-  defineState('menu', [openUnderReview, press('More actions')]),
-  defineState('status-sheet', [openUnderReview, press('Record the answer')]),
+  defineState('menu', [openUnderReview, clickControl('More actions')]),
+  defineState('status-sheet', [openUnderReview, clickControl('Record the answer')]),
   defineState('withdraw-dialog', [openReady, pickStatus('Withdrawn')]),
   defineState('undo-dialog', [openUnderReview, pickAction('Undo')]),
   defineState('delete-dialog', [openReady, pickAction('Delete appeal')]),
 
-  defineState('submit', [openReady, press('Mark as submitted')]),
+  defineState('submit', [openReady, clickControl('Mark as submitted')]),
   defineState('submit-invalid', [
     openReady,
-    press('Mark as submitted'),
-    fill('Date sent', '1/1/2026'),
-    press('Save'),
+    clickControl('Mark as submitted'),
+    enterText('Date sent', '1/1/2026'),
+    clickControl('Save'),
   ]),
-  defineState('submit-late', [openReady, press('Mark as submitted')], EXTREME),
+  defineState('submit-late', [openReady, clickControl('Mark as submitted')], EXTREME),
   defineState('submit-failed', [
     openReady,
-    press('Mark as submitted'),
-    press('Fax', 'radio'),
+    clickControl('Mark as submitted'),
+    clickControl('Fax', 'radio'),
     failWrites,
-    press('Save'),
+    clickControl('Save'),
   ]),
   defineState('submit-correction', [openUnderReview, pickAction('Edit how it was sent')]),
   defineState('deny', [openUnderReview, pickStatus('Denied')]),
   defineState('approve', [openUnderReview, pickStatus('Approved')]),
   defineState('approve-no-prescription', [
-    press('Prescriptions', 'tab'),
-    press(/^Wegovy/),
-    press('Delete prescription'),
-    press('Delete'),
-    press('Dismiss'),
+    clickControl('Prescriptions', 'tab'),
+    clickControl(/^Wegovy/),
+    clickControl('Delete prescription'),
+    clickControl('Delete'),
+    clickControl('Dismiss'),
     openUnderReview,
     pickStatus('Approved'),
   ]),
   defineState('escalate', [
     ...openDenied,
-    press('Appeal again'),
-    press(/^External review/, 'radio'),
+    clickControl('Appeal again'),
+    clickControl(/^External review/, 'radio'),
   ]),
   defineState(
     'escalate-part-d',
-    [...openPartDSubmitted, page => markDenied(page, '1/5/2027'), press('Appeal again')],
+    [...openPartDSubmitted, page => markDenied(page, '1/5/2027'), clickControl('Appeal again')],
     EMPTY,
   ),
-  defineState('escalate-invalid', [...openDenied, press('Appeal again'), press('Save')]),
-  defineState('denial-editor', [openReady, press('Edit the denial')]),
+  defineState('escalate-invalid', [
+    ...openDenied,
+    clickControl('Appeal again'),
+    clickControl('Save'),
+  ]),
+  defineState('denial-editor', [openReady, clickControl('Edit the denial')]),
   defineState('denial-editor-passed', [
     openReady,
-    press('Edit the denial'),
-    fill('Days to appeal', '60'),
+    clickControl('Edit the denial'),
+    enterText('Days to appeal', '60'),
   ]),
-  defineState('call-invalid', [openReady, press(/^Log a call/), press('Save')]),
-  defineState('call-editor', [openUnderReview, press(/^Call with Denise/)]),
+  defineState('call-invalid', [openReady, clickControl(/^Log a call/), clickControl('Save')]),
+  defineState('call-editor', [openUnderReview, clickControl(/^Call with Denise/)]),
   defineState('call-delete-dialog', [
     openUnderReview,
-    press(/^Call with Denise/),
-    press('Delete call'),
+    clickControl(/^Call with Denise/),
+    clickControl('Delete call'),
   ]),
 ];

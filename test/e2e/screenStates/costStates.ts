@@ -1,92 +1,91 @@
 import type { ScreenState } from './screenState';
-import { defineScenarioState, failWrites, fill, press, type Step } from './steps';
+import {
+  clickControl,
+  defineScenarioState,
+  enterText,
+  failWrites,
+  injectFault,
+  type Step,
+} from './steps';
 
-const pressFirst =
+const clickFirst =
   (name: string | RegExp): Step =>
   page =>
     page.getByRole('button', { name }).first().click();
 
 /** Opens the Costs tab in `scenario`, then runs `steps`. */
-const createState = (name: string, scenario: string, ...steps: Step[]): ScreenState =>
-  defineScenarioState(`costs-${name}`, [press('Costs', 'tab'), ...steps], scenario);
+const defineState = (name: string, scenario: string, ...steps: Step[]): ScreenState =>
+  defineScenarioState(`costs-${name}`, [clickControl('Costs', 'tab'), ...steps], scenario);
 
-const showByPrescription = press('By prescription', 'tab');
-const showLastYear = press('2026', 'radio');
-const openFirstRow = pressFirst(/\d payments?/);
-const openFirstPayment = pressFirst(/28 days/);
-const openEditor = press('Log payment');
-const openStatement = pressFirst('Export');
-const pressSave = press('Save');
-const pressSaveAndAdd = press('Save and add another');
-const pressDelete = press('Delete payment');
-const exportPdf = press(/^PDF/);
+const showByPrescription = clickControl('By prescription', 'tab');
+const showLastYear = clickControl('2026', 'radio');
+const openFirstRow = clickFirst(/\d payments?/);
+const openFirstPayment = clickFirst(/28 days/);
+const openEditor = clickControl('Log payment');
+const openStatement = clickFirst('Export');
+const clickSave = clickControl('Save');
+const clickSaveAndAdd = clickControl('Save and add another');
+const clickDelete = clickControl('Delete payment');
+const exportPdf = clickControl(/^PDF/);
+const stallPdfRenderer = injectFault('pdfRenderer', 'renderPdf', 'stalled');
+const failPdfRenderer = injectFault('pdfRenderer', 'renderPdf', 'failed');
 
 const logZeroPayment = [
   openEditor,
-  press('Add a prescription'),
-  fill('Drug name', 'Test drug'),
-  pressSave,
-  fill('Amount paid', '0'),
-  pressSave,
-  press('Dismiss'),
+  clickControl('Add a prescription'),
+  enterText('Drug name', 'Test drug'),
+  clickSave,
+  enterText('Amount paid', '0'),
+  clickSave,
+  clickControl('Dismiss'),
 ];
 
-const stallPdfRenderer: Step = page =>
-  page.evaluate(() => {
-    window.previewServices!.pdfRenderer.renderPdf = () => new Promise(() => undefined);
-  });
-
-const failPdfRenderer: Step = page =>
-  page.evaluate(() => {
-    window.previewServices!.pdfRenderer.renderPdf = () => Promise.reject(new Error('Injected'));
-  });
-
 export const costStates: ScreenState[] = [
-  createState('by-month', 'sample'),
-  createState('by-month-bar-selected', 'sample', press(/^June 2026/, 'radio')),
-  createState('by-month-crowded', 'large'),
-  createState('by-month-empty', 'empty'),
-  createState('by-month-extreme', 'extreme'),
-  createState('by-month-zero', 'empty', ...logZeroPayment),
-  createState('by-prescription', 'sample', showByPrescription, showLastYear),
-  createState('by-prescription-crowded', 'large', showByPrescription, showLastYear),
-  createState(
+  defineState('by-month', 'sample'),
+  defineState('by-month-bar-selected', 'sample', clickControl(/^June 2026/, 'radio')),
+  defineState('by-month-crowded', 'large'),
+  defineState('by-month-empty', 'empty'),
+  defineState('by-month-extreme', 'extreme'),
+  defineState('by-month-zero', 'empty', ...logZeroPayment),
+  defineState('by-prescription', 'sample', showByPrescription, showLastYear),
+  defineState('by-prescription-crowded', 'large', showByPrescription, showLastYear),
+  defineState(
     'by-prescription-empty-year',
     'sample',
     openFirstRow,
     openFirstPayment,
-    pressDelete,
-    press('Dismiss'),
-    press('Back'),
+    clickDelete,
+    clickControl('Dismiss'),
+    clickControl('Back'),
     showByPrescription,
-    press('2027', 'radio'),
+    clickControl('2027', 'radio'),
   ),
-  createState('by-prescription-extreme', 'extreme', showByPrescription),
-  createState('by-prescription-zero', 'empty', ...logZeroPayment, showByPrescription),
-  createState('editor', 'sample', openEditor),
-  createState('editor-add-another', 'sample', openEditor, pressSaveAndAdd),
-  createState('editor-calendar', 'sample', openEditor, press('Open calendar for Fill date')),
-  createState('editor-duplicate', 'sample', openEditor, pressSaveAndAdd, pressSave),
-  createState('editor-edit', 'sample', openFirstRow, openFirstPayment),
-  createState('editor-extreme', 'extreme', openEditor),
-  createState('editor-failed', 'sample', openEditor, failWrites, pressSave),
-  createState(
+  defineState('by-prescription-extreme', 'extreme', showByPrescription),
+  defineState('by-prescription-zero', 'empty', ...logZeroPayment, showByPrescription),
+  defineState('editor', 'sample', openEditor),
+  defineState('editor-add-another', 'sample', openEditor, clickSaveAndAdd),
+  defineState('editor-calendar', 'sample', openEditor, clickControl('Open calendar for Fill date')),
+  defineState('editor-duplicate', 'sample', openEditor, clickSaveAndAdd, clickSave),
+  defineState('editor-edit', 'sample', openFirstRow, openFirstPayment),
+  defineState('editor-extreme', 'extreme', openEditor),
+  defineState('editor-failed', 'sample', openEditor, failWrites, clickSave),
+  defineState(
     'editor-invalid',
     'sample',
     openEditor,
-    fill('Amount paid', '-5'),
-    fill('Fill date', '02/30/2026'),
-    fill('Days’ supply', '0'),
-    pressSave,
+    enterText('Amount paid', '-5'),
+    enterText('Fill date', '02/30/2026'),
+    enterText('Days’ supply', '0'),
+    clickSave,
   ),
-  createState('editor-no-prescription', 'empty', openEditor),
-  createState('editor-prescription-sheet', 'sample', openEditor, press(/^Prescription,/)),
-  createState('insights', 'sample', showByPrescription, openFirstRow),
-  createState('insights-extreme', 'extreme', showByPrescription, openFirstRow),
-  createState('month-crowded', 'large', openFirstRow),
-  createState('month-deleted', 'sample', openFirstRow, openFirstPayment, pressDelete),
-  createState('month-extreme', 'extreme', openFirstRow),
-  createState('statement', 'sample', openStatement),
-  createState('statement-failed', 'sample', openStatement, failPdfRenderer, exportPdf),
-  createState('statement-preparing', 'sample', openStatement, stallPdfRenderer, exportPdf),
+  defineState('editor-no-prescription', 'empty', openEditor),
+  defineState('editor-prescription-sheet', 'sample', openEditor, clickControl(/^Prescription,/)),
+  defineState('insights', 'sample', showByPrescription, openFirstRow),
+  defineState('insights-extreme', 'extreme', showByPrescription, openFirstRow),
+  defineState('month-crowded', 'large', openFirstRow),
+  defineState('month-deleted', 'sample', openFirstRow, openFirstPayment, clickDelete),
+  defineState('month-extreme', 'extreme', openFirstRow),
+  defineState('statement', 'sample', openStatement),
+  defineState('statement-failed', 'sample', openStatement, failPdfRenderer, exportPdf),
+  defineState('statement-preparing', 'sample', openStatement, stallPdfRenderer, exportPdf),
 ];

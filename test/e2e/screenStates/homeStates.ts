@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { fillField, pressControl } from '../fixtures';
 import type { ScreenState } from './screenState';
+import { injectFault } from './steps';
 
 const acceptDisclaimer = (page: Page) => pressControl(page, 'I understand');
 const openDeadlines = (page: Page) => pressControl(page, 'See all');
@@ -17,7 +18,7 @@ const pressInDeadlines =
 const openCompleted = (page: Page) => pressControl(page, 'Done', 'tab');
 
 /** Edits the stored rows with `sql`, then relaunches. */
-const relaunchAfter = async (page: Page, ...sql: string[]) => {
+const relaunchAfterSql = async (page: Page, ...sql: string[]) => {
   await page.evaluate(async statements => {
     const { database } = window.previewServices;
     await database.executeBatch(statements.map(text => ({ sql: text, parameters: [] })));
@@ -27,13 +28,13 @@ const relaunchAfter = async (page: Page, ...sql: string[]) => {
   await page.getByRole('heading', { name: 'Next deadlines' }).waitFor();
 };
 
-const closeEverything = (page: Page) =>
-  relaunchAfter(page, "UPDATE appeals SET status = 'withdrawn'");
+const withdrawAllAppeals = (page: Page) =>
+  relaunchAfterSql(page, "UPDATE appeals SET status = 'withdrawn'");
 
 export const homeStates: ScreenState[] = [
   { name: 'home-typical' },
   { name: 'home-empty', parameters: { scenario: 'empty' }, navigate: acceptDisclaimer },
-  { name: 'home-nothing-due', navigate: closeEverything },
+  { name: 'home-nothing-due', navigate: withdrawAllAppeals },
   { name: 'home-crowded', parameters: { scenario: 'large' } },
   {
     name: 'home-scrolled',
@@ -48,17 +49,14 @@ export const homeStates: ScreenState[] = [
   {
     name: 'home-reminders-failed',
     navigate: async page => {
-      await page.evaluate(() => {
-        window.previewServices.notifier.getScheduledIds = () =>
-          Promise.reject(new Error('Injected notifier fault'));
-      });
+      await injectFault('notifier', 'getScheduledIds', 'failed')(page);
       await pressInDeadlines(/^Mark done: Call/, 'Back')(page);
     },
   },
   {
     name: 'home-backup-suggested',
     navigate: page =>
-      relaunchAfter(
+      relaunchAfterSql(
         page,
         `INSERT OR REPLACE INTO settings VALUES ('firstChangeSinceBackupAt', '"2026-11-01T12:00:00.000Z"')`,
       ),
@@ -66,21 +64,24 @@ export const homeStates: ScreenState[] = [
   {
     name: 'home-unfinished-wizard',
     navigate: page =>
-      relaunchAfter(page, "INSERT INTO wizardDrafts VALUES ('draft', NULL, 'prescription', '{}')"),
+      relaunchAfterSql(
+        page,
+        "INSERT INTO wizardDrafts VALUES ('draft', NULL, 'prescription', '{}')",
+      ),
   },
 
   { name: 'deadlines-typical', navigate: openDeadlines },
   {
     name: 'deadlines-empty',
     navigate: async page => {
-      await closeEverything(page);
+      await withdrawAllAppeals(page);
       await openDeadlines(page);
     },
   },
   {
     name: 'deadlines-renewal',
     navigate: async page => {
-      await relaunchAfter(page, "UPDATE prescriptions SET approvedThrough = '2027-01-15'");
+      await relaunchAfterSql(page, "UPDATE prescriptions SET approvedThrough = '2027-01-15'");
       await openDeadlines(page);
     },
   },

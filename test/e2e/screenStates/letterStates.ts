@@ -1,32 +1,15 @@
 import type { Page } from '@playwright/test';
-import { answerWizard } from '../answerWizard';
 import { chooseMenuAction, openAppeal } from '../appealSteps';
 import { fillField, pressControl } from '../fixtures';
 import { openLetter, typeLetter } from '../letterSteps';
+import { answerWizard, startFirstAppeal } from '../wizardSteps';
 import type { ScreenState } from './screenState';
-
-/** Makes every later call of one service method reject, or never settle. */
-const injectFault = (page: Page, service: string, method: string, fault: 'failed' | 'stalled') =>
-  page.evaluate(
-    options => {
-      const target = Reflect.get(window.previewServices ?? {}, options.service);
-      target[options.method] = () =>
-        options.fault === 'failed'
-          ? Promise.reject(new Error('Injected'))
-          : new Promise(() => undefined);
-    },
-    { service, method, fault },
-  );
+import { failWrites, injectFault } from './steps';
 
 const openLetterWithQueryFault = async (page: Page, fault: 'failed' | 'stalled') => {
   await openAppeal(page, 'Ready to send');
-  await injectFault(page, 'database', 'query', fault);
+  await injectFault('database', 'query', fault)(page);
   await pressControl(page, 'Edit letter');
-};
-
-const startFirstAppeal = async (page: Page) => {
-  await pressControl(page, 'I understand');
-  await pressControl(page, 'I got a denial');
 };
 
 const openOutdatedAppeal = async (page: Page) => {
@@ -64,12 +47,12 @@ const letterSteps: Record<string, (page: Page) => Promise<unknown>> = {
     await page.getByText('Sign it, then send it').waitFor();
   },
   'export-failed': async page => {
-    await injectFault(page, 'pdfRenderer', 'renderPdf', 'failed');
+    await injectFault('pdfRenderer', 'renderPdf', 'failed')(page);
     await pressControl(page, 'Export PDF');
     await page.getByText(/could not be shared/).waitFor();
   },
   'leave-dialog': async page => {
-    await injectFault(page, 'database', 'executeBatch', 'failed');
+    await failWrites(page);
     await typeLetter(page, 'My own words');
     await page.getByText(/could not be saved/).waitFor();
     await pressControl(page, 'Dismiss');

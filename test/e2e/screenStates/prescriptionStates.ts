@@ -1,21 +1,21 @@
 import type { ScreenState } from './screenState';
-import { chainSteps, defineScenarioState, failWrites, fill, press } from './steps';
+import { chainSteps, clickControl, defineScenarioState, enterText, failWrites } from './steps';
 
-const openTab = press('Prescriptions', 'tab');
-const openNewPrescription = chainSteps([openTab, press('Add a prescription')]);
-const openZepbound = chainSteps([openTab, press(/^Zepbound.*Active/)]);
-const openPlans = chainSteps([press('Settings'), press(/^Insurance plans/)]);
-const openPlanEditor = chainSteps([openPlans, press(/^Harbor Health.*Member ID/)]);
-const openNewPlan = chainSteps([openPlans, press('Add a plan')]);
-const openTypeSheet = press(/^How you get this plan/);
+const openTab = clickControl('Prescriptions', 'tab');
+const openNewPrescription = chainSteps([openTab, clickControl('Add a prescription')]);
+const openZepbound = chainSteps([openTab, clickControl(/^Zepbound.*Active/)]);
+const openPlans = chainSteps([clickControl('Settings'), clickControl(/^Insurance plans/)]);
+const openPlanEditor = chainSteps([openPlans, clickControl(/^Harbor Health.*Member ID/)]);
+const openNewPlan = chainSteps([openPlans, clickControl('Add a plan')]);
+const openTypeSheet = clickControl(/^How you get this plan/);
 const searchSemaglutide = chainSteps([
   openNewPrescription,
-  fill('Drug name', 'sema'),
+  enterText('Drug name', 'sema'),
   page => page.getByRole('button', { name: 'Rybelsus' }).waitFor(),
 ]);
 
 const savePlanType = (label: RegExp) =>
-  chainSteps([openTypeSheet, press(label, 'radio'), press('Save')]);
+  chainSteps([openTypeSheet, clickControl(label, 'radio'), clickControl('Save')]);
 
 export const prescriptionStates: ScreenState[] = [
   defineScenarioState('prescriptions-empty', [openTab], 'empty'),
@@ -26,9 +26,9 @@ export const prescriptionStates: ScreenState[] = [
     'prescriptions-no-payments-approval-ended',
     [
       openNewPrescription,
-      fill('Drug name', 'Test drug'),
-      fill('Approved through', '1/2/2027'),
-      press('Save'),
+      enterText('Drug name', 'Test drug'),
+      enterText('Approved through', '1/2/2027'),
+      clickControl('Save'),
     ],
     'empty',
   ),
@@ -36,50 +36,53 @@ export const prescriptionStates: ScreenState[] = [
   defineScenarioState('prescriptions-editor-suggestions', [searchSemaglutide]),
   defineScenarioState('prescriptions-editor-tablet-strengths', [
     searchSemaglutide,
-    press('Wegovy semaglutide'),
-    press('9 mg', 'radio'),
+    clickControl('Wegovy semaglutide'),
+    clickControl('9 mg', 'radio'),
   ]),
   defineScenarioState('prescriptions-editor-invalid', [
     openNewPrescription,
-    fill('Start date', '2/30/2026'),
-    press('Save'),
+    enterText('Start date', '2/30/2026'),
+    clickControl('Save'),
   ]),
   defineScenarioState('prescriptions-editor-typical', [openZepbound]),
   defineScenarioState(
     'prescriptions-editor-extreme',
-    [openTab, press(/^Compounded.*Active/)],
+    [openTab, clickControl(/^Compounded.*Active/)],
     'extreme',
   ),
-  defineScenarioState('prescriptions-editor-plan-sheet', [openZepbound, press(/^Plan, /)]),
+  defineScenarioState('prescriptions-editor-plan-sheet', [openZepbound, clickControl(/^Plan, /)]),
   defineScenarioState('prescriptions-editor-link-payments', [
     openPlanEditor,
-    press('Delete plan'),
-    press('Delete'),
-    press('Back'),
-    press('Back'),
+    clickControl('Delete plan'),
+    clickControl('Delete'),
+    clickControl('Back'),
+    clickControl('Back'),
     openZepbound,
-    press('Add a plan'),
-    fill('Insurer', 'Summit Mutual'),
+    clickControl('Add a plan'),
+    enterText('Insurer', 'Summit Mutual'),
     savePlanType(/^Through a job/),
     page => page.getByRole('switch').scrollIntoViewIfNeeded(),
   ]),
   defineScenarioState('prescriptions-editor-save-failed', [
     openZepbound,
     failWrites,
-    press('Save'),
+    clickControl('Save'),
   ]),
-  defineScenarioState('prescriptions-delete-dialog', [openZepbound, press('Delete prescription')]),
+  defineScenarioState('prescriptions-delete-dialog', [
+    openZepbound,
+    clickControl('Delete prescription'),
+  ]),
   defineScenarioState('prescriptions-appeal-dialog', [
     openZepbound,
-    press('15 mg', 'radio'),
-    press('Save'),
+    clickControl('15 mg', 'radio'),
+    clickControl('Save'),
   ]),
   defineScenarioState('plans-empty', [openPlans], 'empty'),
   defineScenarioState('plans-typical', [openPlans]),
   defineScenarioState('plans-crowded', [openPlans], 'large'),
   defineScenarioState('plans-extreme', [openPlans], 'extreme'),
   defineScenarioState('plans-editor-typical', [openPlanEditor]),
-  defineScenarioState('plans-editor-invalid', [openNewPlan, press('Save')]),
+  defineScenarioState('plans-editor-invalid', [openNewPlan, clickControl('Save')]),
   defineScenarioState('plans-editor-type-sheet', [openNewPlan, openTypeSheet]),
   defineScenarioState('plans-window-dialog', [openPlanEditor, savePlanType(/^Medicare/)]),
   defineScenarioState('plans-no-default-window-dialog', [
@@ -88,8 +91,8 @@ export const prescriptionStates: ScreenState[] = [
   ]),
   defineScenarioState('plans-appeal-dialog', [
     openPlanEditor,
-    fill('Insurer', 'Summit Mutual'),
-    press('Save'),
+    enterText('Insurer', 'Summit Mutual'),
+    clickControl('Save'),
   ]),
-  defineScenarioState('plans-delete-dialog', [openPlanEditor, press('Delete plan')]),
+  defineScenarioState('plans-delete-dialog', [openPlanEditor, clickControl('Delete plan')]),
 ];

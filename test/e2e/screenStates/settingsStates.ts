@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { expectConsoleError, fillField, pressControl } from '../fixtures';
 import type { ScreenState } from './screenState';
+import { injectFault } from './steps';
 
 const backupText = readFileSync('test/fixtures/backup-v1.json', 'utf8');
 
@@ -94,9 +95,7 @@ export const settingsStates: ScreenState[] = [
     name: 'settings-backup-progress',
     navigate: async page => {
       await openBackup(page);
-      await page.evaluate(() => {
-        window.previewServices!.fileStorage.writeTextToCache = () => new Promise(() => undefined);
-      });
+      await injectFault('fileStorage', 'writeTextToCache', 'stalled')(page);
       await pressControl(page, 'Save a backup');
     },
   },
@@ -104,9 +103,7 @@ export const settingsStates: ScreenState[] = [
     name: 'settings-backup-failed',
     navigate: async page => {
       await openBackup(page);
-      await page.evaluate(() => {
-        window.previewServices!.shareSheet.shareFile = () => Promise.reject(new Error('Injected'));
-      });
+      await injectFault('shareSheet', 'shareFile', 'failed')(page);
       await pressControl(page, 'Share a backup');
     },
   },

@@ -1,94 +1,124 @@
 import type { QuestionId } from '../../../src/features/wizard/questions';
 import type { WizardInput } from '../../support/createWizardDriver';
-import { answerWizard } from '../answerWizard';
 import { chooseMenuAction, openAppeal } from '../appealSteps';
+import { answerWizard, startFirstAppeal } from '../wizardSteps';
 import type { ScreenState } from './screenState';
-import { chainSteps, failWrites, fill, press, type Step } from './steps';
+import {
+  chainSteps,
+  clickControl,
+  enterText,
+  failWrites,
+  scrollToHeading,
+  type Step,
+} from './steps';
 
 const answerUntil =
   (until?: QuestionId, input?: WizardInput): Step =>
   page =>
     answerWizard(page, input, { until });
 
-const createState = (name: string, scenario: string, ...steps: Step[]): ScreenState => ({
+const defineState = (name: string, scenario: string, ...steps: Step[]): ScreenState => ({
   name: `wizard-${name}`,
   parameters: { scenario },
   navigate: chainSteps(steps),
 });
 
-const createFreshState = (name: string, ...steps: Step[]) =>
-  createState(name, 'empty', press('I understand'), press('I got a denial'), ...steps);
+const defineFirstAppealState = (name: string, ...steps: Step[]) =>
+  defineState(name, 'empty', startFirstAppeal, ...steps);
 
-const openWizard = press('New appeal');
+const openWizard = clickControl('New appeal');
 const openAnswers = (statusLabel: string): Step[] => [
   page => openAppeal(page, statusLabel),
   page => chooseMenuAction(page, 'Edit your answers'),
 ];
-const reopenWizard = [press('Save and close'), press('Dismiss'), openWizard];
+const reopenWizard = [clickControl('Save and close'), clickControl('Dismiss'), openWizard];
 
 export const wizardStates: ScreenState[] = [
-  createFreshState('drug-empty'),
-  createFreshState('drug-strengths', fill('Drug name', 'Zepbound')),
-  createFreshState('drug-failed', fill('Drug name', 'Zepbound'), failWrites, press('Continue')),
-  createState('drug-typical', 'sample', openWizard),
-  createState('drug-crowded', 'large', openWizard, press(/^Drug, /)),
-  createState('drug-extreme', 'extreme', openWizard),
-  createFreshState('plan-invalid', answerUntil('plan'), press('Continue')),
-  createFreshState('plan-types', answerUntil('plan'), press(/^How you get this plan/)),
-  createState(
+  defineFirstAppealState('drug-empty'),
+  defineFirstAppealState('drug-strengths', enterText('Drug name', 'Zepbound')),
+  defineFirstAppealState(
+    'drug-failed',
+    enterText('Drug name', 'Zepbound'),
+    failWrites,
+    clickControl('Continue'),
+  ),
+  defineState('drug-typical', 'sample', openWizard),
+  defineState('drug-crowded', 'large', openWizard, clickControl(/^Drug, /)),
+  defineState('drug-extreme', 'extreme', openWizard),
+  defineFirstAppealState('plan-invalid', answerUntil('plan'), clickControl('Continue')),
+  defineFirstAppealState('plan-types', answerUntil('plan'), clickControl(/^How you get this plan/)),
+  defineState(
     'plan-typical',
     'sample',
     openWizard,
     answerUntil('plan', { storedPrescription: 'Zepbound' }),
   ),
-  createFreshState('member', answerUntil('member')),
-  createFreshState('notice', answerUntil('notice')),
-  createFreshState('outside-office', answerUntil('outsideOffice', { level: 'external_review' })),
-  createFreshState('level', answerUntil('level')),
-  createFreshState('reason', answerUntil('reason'), press(/^Try another drug first/, 'radio')),
-  createFreshState('reason-invalid', answerUntil('reason'), press('Continue')),
-  createFreshState('reason-text', answerUntil('reasonText')),
-  createFreshState('deadline', answerUntil('deadline')),
-  createFreshState('deadline-passed', answerUntil('deadline', { denialDate: '1/10/2025' })),
-  createFreshState(
+  defineFirstAppealState('member', answerUntil('member')),
+  defineFirstAppealState('notice', answerUntil('notice')),
+  defineFirstAppealState(
+    'outside-office',
+    answerUntil('outsideOffice', { level: 'external_review' }),
+  ),
+  defineFirstAppealState('level', answerUntil('level')),
+  defineFirstAppealState(
+    'reason',
+    answerUntil('reason'),
+    clickControl(/^Try another drug first/, 'radio'),
+  ),
+  defineFirstAppealState('reason-invalid', answerUntil('reason'), clickControl('Continue')),
+  defineFirstAppealState('reason-text', answerUntil('reasonText')),
+  defineFirstAppealState('deadline', answerUntil('deadline')),
+  defineFirstAppealState('deadline-passed', answerUntil('deadline', { denialDate: '1/10/2025' })),
+  defineFirstAppealState(
     'deadline-printed-invalid',
     answerUntil('deadline', { level: 'second_appeal' }),
-    press('Exact date', 'tab'),
-    fill('Deadline on the notice', '11/1/2026'),
-    press('Continue'),
+    clickControl('Exact date', 'tab'),
+    enterText('Deadline on the notice', '11/1/2026'),
+    clickControl('Continue'),
   ),
-  createFreshState(
+  defineFirstAppealState(
     'deadline-medicaid',
     answerUntil('deadline', { planType: 'medicaid_managed_care', denialDate: '1/4/2027' }),
-    press('Add a follow-up for that date', 'switch'),
+    clickControl('Add a follow-up for that date', 'switch'),
   ),
-  createFreshState('diagnosis', answerUntil('diagnosis')),
-  createFreshState('prior-treatments', answerUntil('priorTreatments')),
-  createFreshState('prescriber', answerUntil('prescriber')),
-  createFreshState('follow-on', answerUntil('firstFollowOn')),
-  createFreshState('second-follow-on', answerUntil('secondFollowOn')),
-  createFreshState('numbers', answerUntil('numbers')),
-  createFreshState('urgency', answerUntil('urgency')),
-  createFreshState(
+  defineFirstAppealState('diagnosis', answerUntil('diagnosis')),
+  defineFirstAppealState('prior-treatments', answerUntil('priorTreatments')),
+  defineFirstAppealState('prescriber', answerUntil('prescriber')),
+  defineFirstAppealState('follow-on', answerUntil('firstFollowOn')),
+  defineFirstAppealState('second-follow-on', answerUntil('secondFollowOn')),
+  defineFirstAppealState('numbers', answerUntil('numbers')),
+  defineFirstAppealState('urgency', answerUntil('urgency')),
+  defineFirstAppealState(
     'patient-caregiver',
     answerUntil('patient'),
-    press(/^I’m writing for someone else/, 'switch'),
+    clickControl(/^I’m writing for someone else/, 'switch'),
   ),
-  createFreshState('contact', answerUntil('contact')),
-  createFreshState('resumed', answerUntil('notice'), ...reopenWizard),
-  createFreshState('start-over-dialog', answerUntil('plan'), ...reopenWizard, press('Start over')),
-  createFreshState('review', answerUntil()),
-  createFreshState(
+  defineFirstAppealState('contact', answerUntil('contact')),
+  defineFirstAppealState('resumed', answerUntil('notice'), ...reopenWizard),
+  defineFirstAppealState(
+    'start-over-dialog',
+    answerUntil('plan'),
+    ...reopenWizard,
+    clickControl('Start over'),
+  ),
+  defineFirstAppealState('review', answerUntil()),
+  defineFirstAppealState(
     'review-missing',
     answerUntil(undefined, { memberId: '', priorTreatments: '' }),
-    press('Generate letter'),
+    clickControl('Generate letter'),
   ),
-  createState('answers-sent', 'sample', ...openAnswers('Under review')),
-  createState('answers-end', 'sample', ...openAnswers('Ready to send'), page =>
-    page
-      .getByRole('heading', { name: 'With your letter' })
-      .evaluate(heading => heading.scrollIntoView()),
+  defineState('answers-sent', 'sample', ...openAnswers('Under review')),
+  defineState(
+    'answers-end',
+    'sample',
+    ...openAnswers('Ready to send'),
+    scrollToHeading('With your letter'),
   ),
-  createState('answers-extreme', 'extreme', ...openAnswers('Ready to send')),
-  createState('answers-edit', 'sample', ...openAnswers('Ready to send'), press(/^Edit Diagnosis/)),
+  defineState('answers-extreme', 'extreme', ...openAnswers('Ready to send')),
+  defineState(
+    'answers-edit',
+    'sample',
+    ...openAnswers('Ready to send'),
+    clickControl(/^Edit Diagnosis/),
+  ),
 ];
