@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { getLetterError } from '../../features/letters/letterText';
 import { saveLetterVersion } from '../../features/letters/versionThunks';
 import { useAppDispatch } from '../../features/store/hooks';
@@ -7,13 +8,17 @@ import { useAsyncAction } from '../../shared/ui/useAsyncAction';
 import type { useLetterEditing } from './useLetterEditing';
 import { useShareLetterVersion } from './useShareLetterVersion';
 
+type Intent = 'save' | 'export';
+
 /** Save and Export are one action, so that tapping both cannot record the same text twice. */
 export const useSaveLetter = (appealId: string, editing: ReturnType<typeof useLetterEditing>) => {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const [shareVersion, isExporting] = useShareLetterVersion();
+  const [shareVersion] = useShareLetterVersion();
+  const [lastIntent, setLastIntent] = useState<Intent>('save');
 
-  const [submitLetter, isPending] = useAsyncAction(async (intent: 'save' | 'export') => {
+  const [submitLetter, isSlow] = useAsyncAction(async (intent: Intent) => {
+    setLastIntent(intent);
     const letter = editing.getLatestLetter();
     if (getLetterError(letter.body)) {
       // The editor shows the error beside the text.
@@ -33,7 +38,7 @@ export const useSaveLetter = (appealId: string, editing: ReturnType<typeof useLe
   return {
     onSave: () => submitLetter('save'),
     onExport: () => submitLetter('export'),
-    isSaving: isPending && !isExporting,
-    isExporting,
+    isSaving: isSlow && lastIntent === 'save',
+    isExporting: isSlow && lastIntent === 'export',
   };
 };

@@ -19,7 +19,6 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { Sheet } from '../../shared/ui/overlay/Sheet';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { useAsyncAction } from '../../shared/ui/useAsyncAction';
-import { useDelayedFlag } from '../../shared/ui/useDelayedFlag';
 import { SpendingFigure } from '../../widgets/payments/SpendingFigure';
 
 const FORMATS = [
@@ -35,11 +34,10 @@ export const StatementSheet = ({ year, onClose }: StatementSheetProps) => {
   const colors = useColors();
   const spending = summarizeSpending(useAppSelector(selectPaymentsByYear).get(year));
   const money = useAppSelector(selectMoneyFormatter);
-  const [exportStatement, isExporting] = useAsyncAction(async (format: StatementFormat) => {
+  const [exportStatement, isProgressVisible] = useAsyncAction(async (format: StatementFormat) => {
     const file = await dispatch(writeStatementFile(year, format)).finally(onClose);
     await dispatch(shareStatementFile(file));
   }, t('payments.statement.failed'));
-  const isProgressVisible = useDelayedFlag(isExporting);
   useAnnouncement(isProgressVisible ? t('payments.statement.preparing') : undefined);
 
   return (

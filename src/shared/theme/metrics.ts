@@ -8,6 +8,9 @@ export const size = { touchTarget: 44, control: 48, tile: 48, icon: 24, maxConte
 
 export const durationMs = { short: 180, long: 260 };
 
+/** A shorter wait shows no progress indicator. */
+export const PROGRESS_DELAY_MS = 300;
+
 export const typography = {
   figure: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.4 },
   heading: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.3 },

@@ -7,7 +7,6 @@ import { AppText, type TextColor } from './AppText';
 import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { useDelayedFlag } from './useDelayedFlag';
 
 const labelColors = {
   primary: 'onFill',
@@ -25,7 +24,7 @@ type ButtonProps = {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: LucideIcon;
-  /** Ignores presses, and shows a spinner once the wait is noticeable. */
+  /** Ignores presses, and shows a spinner. */
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 };
@@ -40,7 +39,6 @@ export const Button = ({
 }: ButtonProps) => {
   const styles = useStyles();
   const colors = useColors();
-  const isSpinnerVisible = useDelayedFlag(isBusy);
   const labelColor = labelColors[variant];
   return (
     <Touchable
@@ -51,7 +49,7 @@ export const Button = ({
     >
       {variant === 'primary' && <GradientFill stops={colors.gradients.button} />}
       <View style={styles.content}>
-        {isSpinnerVisible ? (
+        {isBusy ? (
           <ActivityIndicator color={colors[labelColor]} aria-label={t('common.loading')} />
         ) : (
           icon && (

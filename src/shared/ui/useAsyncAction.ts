@@ -1,19 +1,20 @@
-import { startTransition, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { t } from '../i18n/translate';
 import { StorageFullError } from '../services/files';
+import { PROGRESS_DELAY_MS } from '../theme/metrics';
 import { useToast } from './overlay/ToastProvider';
 
 /**
  * Wraps an asynchronous user action. A call is ignored while an earlier one is pending, and a
- * rejection shows `failureMessage` as an error toast.
+ * rejection shows `failureMessage` as an error toast. `isSlow` turns true after 300 ms, so a quick
+ * action causes no render and shows no progress indicator.
  */
 export const useAsyncAction = <Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => Promise<unknown>,
   failureMessage: string = t('common.errors.saveFailed'),
-): [runAction: (...actionArguments: Arguments) => Promise<void>, isPending: boolean] => {
+): [runAction: (...actionArguments: Arguments) => Promise<void>, isSlow: boolean] => {
   const showToast = useToast();
-  const [isPending, setIsPending] = useState(false);
-  // State updates are deferred, so only a ref stops a second tap within the same frame.
+  const [isSlow, setIsSlow] = useState(false);
   const isPendingRef = useRef(false);
 
   const runAction = async (...actionArguments: Arguments) => {
@@ -21,8 +22,7 @@ export const useAsyncAction = <Arguments extends unknown[]>(
       return;
     }
     isPendingRef.current = true;
-    // Most actions finish within a frame, so the pending state must not delay them with a render.
-    startTransition(() => setIsPending(true));
+    const timer = setTimeout(() => setIsSlow(true), PROGRESS_DELAY_MS);
     try {
       await action(...actionArguments);
     } catch (error) {
@@ -33,9 +33,10 @@ export const useAsyncAction = <Arguments extends unknown[]>(
       });
     } finally {
       isPendingRef.current = false;
-      setIsPending(false);
+      clearTimeout(timer);
+      setIsSlow(false);
     }
   };
 
-  return [runAction, isPending];
+  return [runAction, isSlow];
 };

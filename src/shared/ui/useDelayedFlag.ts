@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-
-const DELAY_MS = 300;
+import { PROGRESS_DELAY_MS } from '../theme/metrics';
 
 /** True once `flag` has stayed true for 300 ms, so that short waits show no progress indicator. */
 export const useDelayedFlag = (flag: boolean): boolean => {
@@ -9,7 +8,7 @@ export const useDelayedFlag = (flag: boolean): boolean => {
     if (!flag) {
       return undefined;
     }
-    const timer = setTimeout(() => setHasElapsed(true), DELAY_MS);
+    const timer = setTimeout(() => setHasElapsed(true), PROGRESS_DELAY_MS);
     return () => {
       clearTimeout(timer);
       setHasElapsed(false);

@@ -1,7 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { ActivityIndicator, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { radius, spacing } from '../../shared/theme/metrics';
+import { PROGRESS_DELAY_MS, radius, spacing } from '../../shared/theme/metrics';
 import { useMotionDuration } from '../../shared/theme/useMotionDuration';
 import { createThemedStyles, useColors } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
@@ -11,7 +11,7 @@ import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 // The delay runs on the UI thread, because parsing a large backup blocks JavaScript timers.
 const delayedFadeIn = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-  animationDelay: 300,
+  animationDelay: PROGRESS_DELAY_MS,
   animationFillMode: 'backwards',
 } as const;
 
