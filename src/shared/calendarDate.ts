@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
@@ -60,10 +61,10 @@ const displayPatterns = {
   day: 'd',
 };
 
-export const formatDate = (
-  date: CalendarDate,
-  style: keyof typeof displayPatterns = 'medium',
-): string => format(toLocalInstant(date), displayPatterns[style]);
+export const formatDate = weakMapMemoize(
+  (date: CalendarDate, style: keyof typeof displayPatterns = 'medium'): string =>
+    format(toLocalInstant(date), displayPatterns[style]),
+);
 
 export const formatMonth = (month: CalendarMonth, style: 'monthYear' | 'month'): string =>
   formatDate(`${month}-01`, style);

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { lightFormat } from 'date-fns/lightFormat';
 import { type CalendarDate, formatDate, isCalendarDate, toLocalInstant } from './calendarDate';
 import { normalizeDigits } from './normalizeDigits';
@@ -6,22 +7,14 @@ export type DateInputError = 'empty' | 'unreadable' | 'nonexistent';
 type DateInputPattern = 'MM/dd/yyyy' | 'dd/MM/yyyy' | 'yyyy-MM-dd';
 type DateParts = { year: string; month: string; day: string };
 
-const patternsByLocale = new Map<string, DateInputPattern>();
-
-const detectPattern = (locale: string): DateInputPattern => {
+/** Returns the order in which `locale` writes a numeric date, as a date-fns pattern. */
+export const getDateInputPattern = weakMapMemoize((locale: string): DateInputPattern => {
   const sample = new Intl.DateTimeFormat(locale).format(new Date(2033, 10, 22));
   if (sample.startsWith('2033')) {
     return 'yyyy-MM-dd';
   }
   return sample.startsWith('11') ? 'MM/dd/yyyy' : 'dd/MM/yyyy';
-};
-
-/** Returns the order in which `locale` writes a numeric date, as a date-fns pattern. */
-export const getDateInputPattern = (locale: string): DateInputPattern => {
-  const pattern = patternsByLocale.get(locale) ?? detectPattern(locale);
-  patternsByLocale.set(locale, pattern);
-  return pattern;
-};
+});
 
 export const formatDateInput = (date: CalendarDate | null, locale: string): string =>
   date === null ? '' : lightFormat(toLocalInstant(date), getDateInputPattern(locale));

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { type CalendarDate, countDaysBetween, toCalendarDate } from '../../shared/calendarDate';
 import { groupItems } from '../../shared/collections';
 import { t } from '../../shared/i18n/translate';
@@ -59,13 +60,13 @@ const listRefillTriggers = (records: Records, today: CalendarDate): Trigger[] =>
 };
 
 /** Takes no record, so that no drug, insurer or follow-up title can reach the lock screen. */
-const getReminderText = (kind: Trigger['kind'], leadDayCount: number) => ({
+const getReminderText = weakMapMemoize((kind: Trigger['kind'], leadDayCount: number) => ({
   title: t(`reminders.notifications.${kind}Title`),
   body:
     kind === 'filing' && leadDayCount === 0
       ? t('reminders.notifications.filingToday')
       : t(`reminders.notifications.${kind}Body`, { count: leadDayCount }),
-});
+}));
 
 /** Derives every reminder that should be pending at `now`, earliest first. */
 export const buildReminderSchedule = (records: Records, now: Date): Reminder[] => {

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createInstance } from 'i18next';
 import { appeals } from './en/appeals';
 import { backup } from './en/backup';
@@ -44,4 +45,5 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const t = i18n.t;
+/** Looks a key without options up only once, because the language never changes at run time. */
+export const t: typeof i18n.t = weakMapMemoize(i18n.t);

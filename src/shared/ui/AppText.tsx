@@ -1,9 +1,8 @@
-import { memo } from 'react';
-import type { Ref } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { memo, type Ref } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { typography } from '../theme/metrics';
-import { useColors } from '../theme/useTheme';
+import { createThemedStyles } from '../theme/useTheme';
 
 export type TextColor = Tone | 'text' | 'onFill';
 
@@ -17,18 +16,26 @@ type AppTextProps = TextProps & {
 
 export const AppText = memo(
   ({ variant = 'body', color = 'text', isCentered, style, ...textProps }: AppTextProps) => {
-    const colors = useColors();
+    const colorStyles = useColorStyles();
     return (
       <Text
         maxFontSizeMultiplier={2}
         {...textProps}
-        style={[
-          typography[variant],
-          { color: colors[color] },
-          isCentered && { textAlign: 'center' },
-          style,
-        ]}
+        style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
       />
     );
   },
 );
+
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });
+
+const useColorStyles = createThemedStyles(colors => ({
+  text: { color: colors.text },
+  onFill: { color: colors.onFill },
+  accent: { color: colors.accent },
+  error: { color: colors.error },
+  warning: { color: colors.warning },
+  success: { color: colors.success },
+  review: { color: colors.review },
+  neutral: { color: colors.neutral },
+}));
