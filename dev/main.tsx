@@ -1,6 +1,7 @@
 import './preview/addAccessibilityMethods';
 import './preview/setReactNativeVersion';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../src/app/App';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { readPreviewOptions, removeScenarioParameter } from './preview/previewOptions';
@@ -9,6 +10,9 @@ import { StatusBarMock } from './preview/StatusBarMock';
 import { Workbench } from './preview/Workbench';
 
 const MIN_WORKBENCH_WIDTH = 900;
+
+// Detaches inactive tabs, which phones do by default. A browser would paint them under the active one.
+enableScreens();
 
 const options = readPreviewOptions();
 const root = createRoot(document.getElementById('root') as HTMLElement);

@@ -3,7 +3,10 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useAppSelector } from '../../features/store/hooks';
+import { selectLocale } from '../../features/store/selectors';
+import { getDateInputPattern } from '../../shared/dateInput';
 import type { RootRoutes } from '../../shared/navigation/routes';
 import { useColors } from '../../shared/theme/useTheme';
 import { useSyncFailureToast } from '../useSyncFailureToast';
@@ -15,6 +18,12 @@ export const AppNavigation = () => {
   const [isReady, setIsReady] = useState(false);
   useReminderNavigation(navigationRef, isReady);
   useSyncFailureToast();
+
+  // The first use of `Intl.DateTimeFormat` is slow, and would otherwise delay the first form.
+  const locale = useAppSelector(selectLocale);
+  useEffect(() => {
+    getDateInputPattern(locale);
+  }, [locale]);
 
   const colors = useColors();
   const theme = useMemo(

@@ -8,6 +8,7 @@ import { deadlineScreens } from './deadlineScreens';
 import { letterScreens } from './letterScreens';
 import { prescriptionScreens } from './prescriptionScreens';
 import { RootStack } from './RootStack';
+import { renderScreenLayout } from './ScreenLayout';
 import { settingsScreens } from './settingsScreens';
 import { TabNavigator } from './TabNavigator';
 import { wizardScreens } from './wizardScreens';
@@ -22,13 +23,15 @@ export const RootNavigator = () => {
       {hasAcceptedDisclaimer ? (
         <>
           <RootStack.Screen name="Tabs" component={TabNavigator} />
-          {prescriptionScreens}
-          {costScreens}
-          {appealScreens}
-          {wizardScreens}
-          {letterScreens}
-          {deadlineScreens}
-          {settingsScreens}
+          <RootStack.Group screenLayout={renderScreenLayout}>
+            {prescriptionScreens}
+            {costScreens}
+            {appealScreens}
+            {wizardScreens}
+            {letterScreens}
+            {deadlineScreens}
+            {settingsScreens}
+          </RootStack.Group>
         </>
       ) : (
         <RootStack.Screen name="Welcome" component={WelcomeScreen} />

@@ -3,6 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Pill from 'lucide-react-native/icons/pill';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { t } from '../../shared/i18n/translate';
 import type { TabRoutes } from '../../shared/navigation/routes';
@@ -20,32 +21,46 @@ const tabsByRoute = {
   Appeals: { icon: FileText, label: t('common.tabs.appeals') },
 };
 
+type TabButtonProps = {
+  routeName: keyof TabRoutes;
+  isSelected: boolean;
+  onSelect: (routeName: keyof TabRoutes) => void;
+};
+
+const TabButton = memo(({ routeName, isSelected, onSelect }: TabButtonProps) => {
+  const styles = useStyles();
+  const { icon, label } = tabsByRoute[routeName];
+  const color = isSelected ? 'accent' : 'neutral';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(routeName)}
+      style={styles.tab}
+    >
+      <View style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}>
+        <Icon icon={icon} color={color} size={22} />
+      </View>
+      <AppText variant="micro" color={color} maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
+
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View {...tabListProps} style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const { icon, label } = tabsByRoute[route.name as keyof TabRoutes];
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'neutral';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name)}
-              style={styles.tab}
-            >
-              <View style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}>
-                <Icon icon={icon} color={color} size={22} />
-              </View>
-              <AppText variant="micro" color={color} maxFontSizeMultiplier={1.3}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            routeName={route.name as keyof TabRoutes}
+            isSelected={index === state.index}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );

@@ -20,24 +20,22 @@ import { OpenAppeals } from '../../widgets/home/OpenAppeals';
 import { ResumeWizardCard } from '../../widgets/home/ResumeWizardCard';
 import { ReminderBanner } from '../../widgets/reminders/ReminderBanner';
 
-export const HomeScreen = () => {
-  const today = useAppSelector(selectToday);
+const HomeTotals = () => {
   const { formatExact } = useAppSelector(selectMoneyFormatter);
   const monthCents = useAppSelector(selectMonthToDateCents);
   const yearCents = useAppSelector(selectYearToDateCents);
+  return <HomeHeader monthAmount={formatExact(monthCents)} yearAmount={formatExact(yearCents)} />;
+};
+
+const HomeSections = () => {
+  const today = useAppSelector(selectToday);
   const deadlineItems = useAppSelector(selectDeadlineItems);
   const openAppeals = useAppSelector(selectOpenAppeals);
   const unfinishedWizard = useAppSelector(selectUnfinishedWizard, shallowEqual);
   const shouldSuggestBackup = useAppSelector(selectShouldSuggestBackup);
   const isEmpty = useAppSelector(selectIsHomeEmpty);
-
   return (
-    <HomeFrame
-      header={
-        <HomeHeader monthAmount={formatExact(monthCents)} yearAmount={formatExact(yearCents)} />
-      }
-    >
-      <ReminderBanner style={styles.banner} />
+    <>
       {unfinishedWizard && <ResumeWizardCard appeal={unfinishedWizard.appeal} />}
       {isEmpty ? (
         <HomeEmptyState />
@@ -48,9 +46,16 @@ export const HomeScreen = () => {
           <OpenAppeals appeals={openAppeals} today={today} />
         </>
       )}
-    </HomeFrame>
+    </>
   );
 };
+
+export const HomeScreen = () => (
+  <HomeFrame header={<HomeTotals />}>
+    <ReminderBanner style={styles.banner} />
+    <HomeSections />
+  </HomeFrame>
+);
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.md, marginTop: spacing.md },

@@ -4,8 +4,7 @@ import { BarChart } from 'react-native-gifted-charts';
 import { buildPayment, buildPrescription } from '../../../dev/scenarios/buildRows';
 import { advanceTime, pressControl, renderApp } from '../../../test/support/renderApp';
 import { MAX_AMOUNT_CENTS } from '../../shared/money';
-
-const PROGRESS_DELAY_MS = 300;
+import { PROGRESS_DELAY_MS } from '../../shared/theme/metrics';
 
 const prescription = buildPrescription();
 
@@ -33,6 +32,28 @@ it.each(['By month', 'By prescription'])('shows the empty state under %s', async
   await pressControl(view, 'tab');
 
   expect(screen.getByText('No payments yet')).toBeOnTheScreen();
+});
+
+describe('before the first visit', () => {
+  const launchWithPayment = () =>
+    renderApp({
+      dataset: {
+        prescriptions: [prescription],
+        payments: [buildPayment({ prescriptionId: prescription.id })],
+      },
+    });
+
+  it('has mounted the tab', async () => {
+    await launchWithPayment();
+
+    expect(screen.getByText('12 months', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('has not mounted the chart', async () => {
+    await launchWithPayment();
+
+    expect(screen.UNSAFE_queryByType(BarChart)).toBeNull();
+  });
 });
 
 describe('By month', () => {

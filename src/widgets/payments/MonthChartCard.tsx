@@ -7,6 +7,7 @@ import { t } from '../../shared/i18n/translate';
 import { spacing } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
+import { DeferredUntilFocus } from '../../shared/ui/DeferredUntilFocus';
 import { EqualRow } from '../../shared/ui/EqualRow';
 import { MetricCapsule } from '../../shared/ui/MetricCapsule';
 import { BAR_AREA_HEIGHT, MonthBars } from './MonthBars';
@@ -79,7 +80,9 @@ export const MonthChartCard = memo(({ spending, money }: MonthChartCardProps) =>
           aria-label={describeChart(spending, money)}
           style={styles.bars}
         >
-          <MonthBars months={months} selectedMonth={selection.month} />
+          <DeferredUntilFocus>
+            <MonthBars months={months} selectedMonth={selection.month} />
+          </DeferredUntilFocus>
         </View>
         <View role="radiogroup" aria-label={t('payments.monthChart.label')} style={styles.columns}>
           {months.map(({ month, totalCents }) => (
