@@ -1,6 +1,5 @@
 import { readDataset, readRecords } from '../../src/features/database/readDatabase';
 import type { Database } from '../../src/shared/services/database';
-import { saveDraft } from '../../src/features/wizard/draftThunks';
 import type { QuestionId } from '../../src/features/wizard/questions';
 import { confirmQuestion } from '../../src/features/wizard/questionThunks';
 import type { WizardValues } from '../../src/features/wizard/wizardValues';
@@ -21,10 +20,7 @@ const cases = answers.map(([questionId], index) => ({
   questionId,
   writes: answers
     .slice(0, index + 1)
-    .flatMap(([id, values]) => [
-      saveDraft(wizardDraft, values, id),
-      confirmQuestion(wizardDraft, id),
-    ]),
+    .map(([id, values]) => confirmQuestion(wizardDraft, id, values)),
 }));
 
 /** Masks UUIDs, because each run generates a different id for the new appeal. */

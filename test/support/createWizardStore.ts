@@ -1,5 +1,5 @@
 import { readRecords } from '../../src/features/database/readDatabase';
-import { openDraft, saveDraft, selectWizardContext } from '../../src/features/wizard/draftThunks';
+import { openDraft, selectWizardContext } from '../../src/features/wizard/draftThunks';
 import { getQuestionFields, type QuestionId } from '../../src/features/wizard/questions';
 import { confirmQuestion } from '../../src/features/wizard/questionThunks';
 import { pickValues, type WizardValues } from '../../src/features/wizard/wizardValues';
@@ -23,11 +23,11 @@ export const createWizardStore = async ({
   const draft = store.dispatch(openDraft({ appealId }));
   const getContext = () => selectWizardContext(store.getState(), draft);
 
-  /** Does what Continue does: stores the question's values, then confirms them. */
+  /** Does what Continue does: confirms every value of the question. */
   const answerQuestion = async (questionId: QuestionId, edits: Partial<WizardValues> = {}) => {
     const values = { ...getContext().values, ...edits };
-    await store.dispatch(saveDraft(draft, pickValues(values, getQuestionFields(questionId))));
-    await store.dispatch(confirmQuestion(draft, questionId));
+    const questionValues = pickValues(values, getQuestionFields(questionId));
+    await store.dispatch(confirmQuestion(draft, questionId, questionValues));
   };
 
   /** Answers steps 1 and 2, so that the deadline question is next. */

@@ -1,5 +1,7 @@
-import type { AppDispatch } from '../store/store';
+import type { AppDispatch, AppThunk } from '../store/store';
 import { applyEdits, saveDraft, selectWizardContext } from './draftThunks';
+import type { QuestionId } from './questions';
+import { confirmQuestion } from './questionThunks';
 import { createWizardContext, type WizardContext } from './wizardContext';
 import type { WizardDraft } from './wizardDraft';
 import type { WizardValues } from './wizardValues';
@@ -11,6 +13,8 @@ export type DraftWriter = {
   addEdits(edits: Partial<WizardValues>): void;
   /** Stores the buffer, and `questionId` if given. A rejection keeps the buffer. */
   flushEdits(questionId?: string): Promise<void>;
+  /** Stores the buffer and confirms `questionId` in one write. A rejection keeps the buffer. */
+  confirmQuestion(questionId: QuestionId): Promise<void>;
   /** Includes the buffered edits. */
   readContext(): WizardContext;
 };
@@ -23,18 +27,23 @@ export const createDraftWriter = (
   let bufferedEdits: Partial<WizardValues> = {};
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const flushEdits = async (questionId?: string) => {
+  const writeBuffer = async (createWrite: (edits: Partial<WizardValues>) => AppThunk) => {
     clearTimeout(autosaveTimer);
     const flushedEdits = bufferedEdits;
-    await dispatch(saveDraft(openedDraft, flushedEdits, questionId));
+    await dispatch(createWrite(flushedEdits));
     // Edits that arrived during the write replaced the object, and have their own timer.
     if (bufferedEdits === flushedEdits) {
       bufferedEdits = {};
     }
   };
 
+  const flushEdits = (questionId?: string) =>
+    writeBuffer(edits => saveDraft(openedDraft, edits, questionId));
+
   return {
     flushEdits,
+    confirmQuestion: questionId =>
+      writeBuffer(edits => confirmQuestion(openedDraft, questionId, edits)),
     addEdits: edits => {
       bufferedEdits = { ...bufferedEdits, ...edits };
       clearTimeout(autosaveTimer);

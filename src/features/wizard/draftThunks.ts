@@ -78,28 +78,33 @@ export const openDraft =
       : { ...storedDraft, questionId: NO_POSITION };
   };
 
-/** Stores typed values and the current question. Opening the wizard alone stores nothing. */
+/** Returns no change for a draft that has neither a row nor edits, so opening stores nothing. */
+export const buildDraftChanges = (
+  state: RootState,
+  openedDraft: WizardDraft,
+  edits: Partial<WizardValues>,
+  questionId?: string,
+): Change[] => {
+  const context = selectWizardContext(state, openedDraft);
+  const row = {
+    ...applyEdits(context, edits),
+    questionId: questionId ?? context.draft.questionId,
+  };
+  const hasEdits = Object.keys(edits).length > 0;
+  if (selectStoredDraft(state, row.id)) {
+    const isChanged = hasEdits || row.questionId !== context.draft.questionId;
+    return isChanged ? [{ type: 'update', table: 'wizardDrafts', ids: [row.id], fields: row }] : [];
+  }
+  const isAppealDeleted = row.appealId !== null && !context.appeal;
+  return hasEdits && !isAppealDeleted ? [{ type: 'insert', table: 'wizardDrafts', row }] : [];
+};
+
+/** Stores typed values and the current question. */
 export const saveDraft = (
   openedDraft: WizardDraft,
   edits: Partial<WizardValues>,
   questionId?: string,
-): AppThunk =>
-  commitChanges((state): Change[] => {
-    const context = selectWizardContext(state, openedDraft);
-    const row = {
-      ...applyEdits(context, edits),
-      questionId: questionId ?? context.draft.questionId,
-    };
-    const hasEdits = Object.keys(edits).length > 0;
-    if (selectStoredDraft(state, row.id)) {
-      const isChanged = hasEdits || row.questionId !== context.draft.questionId;
-      return isChanged
-        ? [{ type: 'update', table: 'wizardDrafts', ids: [row.id], fields: row }]
-        : [];
-    }
-    const isAppealDeleted = row.appealId !== null && !context.appeal;
-    return hasEdits && !isAppealDeleted ? [{ type: 'insert', table: 'wizardDrafts', row }] : [];
-  });
+): AppThunk => commitChanges(state => buildDraftChanges(state, openedDraft, edits, questionId));
 
 /** Keeps the prescription, plan and appeal that the draft created. */
 export const deleteDraft = (draftId: string): AppThunk =>

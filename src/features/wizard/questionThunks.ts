@@ -8,7 +8,7 @@ import { commitChanges } from '../store/commitChanges';
 import { changesCommitted, recordsReducer } from '../store/recordsReducer';
 import { selectAppeals } from '../store/selectors';
 import type { AppThunk, RootState } from '../store/store';
-import { deleteDraft, selectWizardContext } from './draftThunks';
+import { buildDraftChanges, deleteDraft, selectWizardContext } from './draftThunks';
 import { buildCreationChanges, buildQuestionChanges } from './questionChanges';
 import {
   getAskedQuestionIds,
@@ -85,19 +85,30 @@ const buildConfirmation = (
   ];
 };
 
+const applyChanges = (state: RootState, changes: Change[]): RootState => ({
+  ...state,
+  records: recordsReducer(state.records, changesCommitted(changes)),
+});
+
 /**
- * Moves the valid, saved values of one question from the draft into the records, in one batch. The
- * first confirmation of the deadline creates the appeal.
+ * Saves `edits` to the draft, then moves the valid values of one question from the draft into the
+ * records, all in one batch. The first confirmation of the deadline creates the appeal.
  */
-export const confirmQuestion = (openedDraft: WizardDraft, questionId: QuestionId): AppThunk =>
-  commitChanges((state, now) => {
+export const confirmQuestion = (
+  openedDraft: WizardDraft,
+  questionId: QuestionId,
+  edits: Partial<WizardValues> = {},
+): AppThunk =>
+  commitChanges((storedState, now) => {
+    const draftChanges = buildDraftChanges(storedState, openedDraft, edits);
+    const state = applyChanges(storedState, draftChanges);
     const context = selectWizardContext(state, openedDraft);
     const subjectChanges = buildSubjectChanges(state, questionId, context, now);
     // The appeal's snapshots are copied from the rows as `subjectChanges` leaves them.
-    const records = recordsReducer(state.records, changesCommitted(subjectChanges));
-    const nextContext = selectWizardContext({ ...state, records }, openedDraft);
+    const nextContext = selectWizardContext(applyChanges(state, subjectChanges), openedDraft);
     const windowCorrection = getWindowCorrection(questionId, context);
     return [
+      ...draftChanges,
       ...subjectChanges,
       ...buildConfirmation(state, nextContext, questionId, windowCorrection, now),
     ];
