@@ -1,6 +1,5 @@
+import { SEARCH_DEBOUNCE_MS } from '../../src/features/drugSearch/useDrugSuggestions';
 import { advanceTime, fillField } from './renderApp';
-
-const SEARCH_DEBOUNCE_MS = 400;
 
 /** Fills the drug name, and advances the timers until its search has started. */
 export const typeDrugName = async (text: string) => {

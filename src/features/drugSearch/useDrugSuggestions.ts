@@ -4,7 +4,7 @@ import { useAppDispatch } from '../store/hooks';
 import { searchDrugs } from './searchDrugs';
 
 const MIN_QUERY_LENGTH = 3;
-const DEBOUNCE_MS = 400;
+export const SEARCH_DEBOUNCE_MS = 400;
 
 /** The suggestions stay during the debounce, so that the list does not flicker on each key. */
 export const useDrugSuggestions = () => {
@@ -22,7 +22,7 @@ export const useDrugSuggestions = () => {
       if (!isStale) {
         setSuggestions(results);
       }
-    }, DEBOUNCE_MS);
+    }, SEARCH_DEBOUNCE_MS);
     return () => {
       isStale = true;
       clearTimeout(timer);

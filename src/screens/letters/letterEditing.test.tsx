@@ -13,8 +13,7 @@ import {
   pressControl,
 } from '../../../test/support/renderApp';
 import { readDataset } from '../../features/database/readDatabase';
-
-const AUTOSAVE_DELAY_MS = 500;
+import { AUTOSAVE_DELAY_MS } from './useDraftAutosave';
 
 it('keeps unsaved edits after leaving the screen', async () => {
   await openLetter();

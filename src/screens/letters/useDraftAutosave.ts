@@ -8,7 +8,7 @@ import { t } from '../../shared/i18n/translate';
 import { useDialog } from '../../shared/ui/overlay/DialogProvider';
 import { useToast } from '../../shared/ui/overlay/ToastProvider';
 
-const AUTOSAVE_DELAY_MS = 500;
+export const AUTOSAVE_DELAY_MS = 500;
 
 /**
  * Writes typed text after a pause, on leaving the route, and when the app leaves the foreground.
