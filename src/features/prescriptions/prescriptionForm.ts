@@ -1,8 +1,8 @@
-import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import type { CalendarDate } from '../../shared/calendarDate';
 import { formatDateInput } from '../../shared/dateInput';
 import { t } from '../../shared/i18n/translate';
+import type { FormControl } from '../../shared/ui/form/formControl';
 import {
   createDateField,
   createOptionalField,
@@ -45,9 +45,8 @@ export const createPrescriptionFormSchema = (locale: string) =>
 
 type PrescriptionFormSchema = ReturnType<typeof createPrescriptionFormSchema>;
 type PrescriptionFormValues = v.InferInput<PrescriptionFormSchema>;
-export type PrescriptionForm = UseFormReturn<
+export type PrescriptionForm = FormControl<
   PrescriptionFormValues,
-  unknown,
   v.InferOutput<PrescriptionFormSchema>
 >;
 

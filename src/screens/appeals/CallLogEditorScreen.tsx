@@ -25,7 +25,7 @@ const CallLogForm = ({ appeal, params, locale, today }: CallLogFormProps) => {
   const calls = useAppSelector(state => selectAppealCalls(state, appeal.id));
   const [call] = useState(() => calls.find(({ id }) => id === params.callLogId));
 
-  const { form, submit, isSubmitting, close } = useFormScreen({
+  const { form, formScreenProps, close } = useFormScreen({
     schema: createCallLogSchema(locale, today),
     defaultValues: {
       callDate: formatDateInput(call?.callDate ?? today, locale),
@@ -57,8 +57,7 @@ const CallLogForm = ({ appeal, params, locale, today }: CallLogFormProps) => {
   return (
     <FormScreen
       title={t(call ? 'appeals.call.editTitle' : 'appeals.actions.logCall')}
-      onSubmit={submit}
-      isSubmitting={isSubmitting}
+      {...formScreenProps}
     >
       <FormDateField
         control={form.control}

@@ -16,7 +16,7 @@ const DenialEditorForm = ({ appeal, locale, today }: AppealFormProps) => {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const schema = createDenialSchema(appeal, locale, today);
-  const { form, submit, isSubmitting } = useFormScreen({
+  const { form, formScreenProps } = useFormScreen({
     schema,
     defaultValues: {
       denialDate: formatDateInput(appeal.denialDate, locale),
@@ -31,11 +31,7 @@ const DenialEditorForm = ({ appeal, locale, today }: AppealFormProps) => {
   });
 
   return (
-    <FormScreen
-      title={t('appeals.actions.editDenial')}
-      onSubmit={submit}
-      isSubmitting={isSubmitting}
-    >
+    <FormScreen title={t('appeals.actions.editDenial')} {...formScreenProps}>
       <AppealFormIntro appeal={appeal} />
       <FormTextField
         {...inputPresets.identifier}

@@ -27,7 +27,7 @@ const EscalateForm = ({ appeal, locale }: AppealFormProps) => {
   const decisionDate = getContestedDecision(appeal).date;
   const escalation = appeal.status === 'escalated' ? appeal.escalation : null;
 
-  const { form, submit, isSubmitting } = useFormScreen({
+  const { form, formScreenProps } = useFormScreen({
     schema: createEscalationSchema(appeal, locale),
     defaultValues: escalation
       ? { level: appeal.level, deadline: formatDateInput(escalation.deadline, locale) }
@@ -38,7 +38,12 @@ const EscalateForm = ({ appeal, locale }: AppealFormProps) => {
       close();
     },
   });
-  const { field: levelField, fieldState } = useController({ control: form.control, name: 'level' });
+  const {
+    field: levelField,
+    fieldState,
+    formState,
+  } = useController({ control: form.control, name: 'level' });
+  const { isSubmitted } = formState;
 
   const getSuggestedText = (level: AppealLevel | null) => {
     const deadline = level && suggestEscalationDeadline(appeal, level);
@@ -49,7 +54,7 @@ const EscalateForm = ({ appeal, locale }: AppealFormProps) => {
     const deadlineText = form.getValues('deadline');
     if (deadlineText === '' || deadlineText === getSuggestedText(levelField.value)) {
       form.setValue('deadline', getSuggestedText(level), {
-        shouldValidate: form.formState.isSubmitted,
+        shouldValidate: isSubmitted,
       });
     }
     levelField.onChange(level);
@@ -58,8 +63,7 @@ const EscalateForm = ({ appeal, locale }: AppealFormProps) => {
   return (
     <FormScreen
       title={t(escalation ? 'appeals.actions.editEscalation' : 'appeals.actions.escalate')}
-      onSubmit={submit}
-      isSubmitting={isSubmitting}
+      {...formScreenProps}
     >
       <AppealFormIntro
         appeal={appeal}

@@ -22,7 +22,7 @@ const MarkApprovedForm = ({ appeal, locale, today }: AppealFormProps) => {
   const isExpired = (prescription?.approvedThrough ?? today) < today;
   const authorization = isExpired ? undefined : prescription;
 
-  const { form, submit, isSubmitting } = useFormScreen({
+  const { form, formScreenProps } = useFormScreen({
     schema: createApprovalSchema(appeal, locale),
     defaultValues: {
       approvedThrough: authorization?.approvedThrough
@@ -39,7 +39,7 @@ const MarkApprovedForm = ({ appeal, locale, today }: AppealFormProps) => {
   });
 
   return (
-    <FormScreen title={t('appeals.approve.title')} onSubmit={submit} isSubmitting={isSubmitting}>
+    <FormScreen title={t('appeals.approve.title')} {...formScreenProps}>
       <AppealFormIntro appeal={appeal} message={t('appeals.approve.intro')} />
       {prescription ? (
         <>

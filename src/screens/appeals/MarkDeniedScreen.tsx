@@ -14,7 +14,7 @@ import { type AppealFormProps, createAppealFormScreen } from './createAppealForm
 const MarkDeniedForm = ({ appeal, locale, today }: AppealFormProps) => {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { form, submit, isSubmitting } = useFormScreen({
+  const { form, formScreenProps } = useFormScreen({
     schema: createDecisionSchema(appeal, locale, today),
     // The next deadline counts from decisionDate, so a default of today could make it too late.
     defaultValues: { decisionDate: '', note: '' },
@@ -26,7 +26,7 @@ const MarkDeniedForm = ({ appeal, locale, today }: AppealFormProps) => {
   });
 
   return (
-    <FormScreen title={t('appeals.deny.title')} onSubmit={submit} isSubmitting={isSubmitting}>
+    <FormScreen title={t('appeals.deny.title')} {...formScreenProps}>
       <AppealFormIntro appeal={appeal} message={t('appeals.deny.intro')} />
       <FormDateField
         control={form.control}

@@ -31,7 +31,7 @@ const MarkSubmittedForm = ({ appeal, locale, today }: AppealFormProps) => {
   const { submittedAt, submitMethod, confirmationNumber } = getCurrentSubmission(appeal);
   const schema = createSubmissionSchema(appeal, locale, today);
 
-  const { form, submit, isSubmitting } = useFormScreen({
+  const { form, formScreenProps } = useFormScreen({
     schema,
     defaultValues: {
       submittedAt: formatDateInput(submittedAt ?? today, locale),
@@ -54,8 +54,7 @@ const MarkSubmittedForm = ({ appeal, locale, today }: AppealFormProps) => {
   return (
     <FormScreen
       title={t(isCorrection ? 'appeals.actions.editSubmission' : 'appeals.actions.markSubmitted')}
-      onSubmit={submit}
-      isSubmitting={isSubmitting}
+      {...formScreenProps}
     >
       <AppealFormIntro appeal={appeal} />
       <FormDateField

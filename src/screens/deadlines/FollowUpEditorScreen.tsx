@@ -42,7 +42,7 @@ export const FollowUpEditorScreen = ({
   const appeal = useAppSelector(state => selectAppeal(state, appealId ?? ''));
   const isNew = params.followUpId === undefined;
 
-  const { form, submit, isSubmitting, close } = useFormScreen({
+  const { form, formScreenProps, close } = useFormScreen({
     schema: createFollowUpFormSchema(locale),
     defaultValues: {
       title: followUp?.title ?? params.title ?? '',
@@ -75,8 +75,7 @@ export const FollowUpEditorScreen = ({
   return (
     <FormScreen
       title={t(isNew ? 'deadlines.editor.addTitle' : 'deadlines.editor.editTitle')}
-      onSubmit={submit}
-      isSubmitting={isSubmitting}
+      {...formScreenProps}
     >
       {appeal && (
         <View style={styles.appeal}>

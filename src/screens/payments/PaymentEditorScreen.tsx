@@ -1,14 +1,7 @@
 import { useState } from 'react';
-import {
-  createPaymentDraft,
-  selectDefaultPrescription,
-} from '../../features/payments/paymentSuggestions';
-import { useAppSelector } from '../../features/store/hooks';
-import {
-  selectPayments,
-  selectPrescriptionsById,
-  selectToday,
-} from '../../features/store/selectors';
+import { selectDefaultPrescription } from '../../features/payments/paymentSuggestions';
+import { useAppSelector, useAppStore } from '../../features/store/hooks';
+import { selectPayments, selectPrescriptionsById } from '../../features/store/selectors';
 import { t } from '../../shared/i18n/translate';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { EmptyState } from '../../shared/ui/EmptyState';
@@ -19,18 +12,19 @@ import { PaymentForm } from './PaymentForm';
 
 export const PaymentEditorScreen = ({ navigation, route }: RootScreenProps<'PaymentEditor'>) => {
   const { paymentId, prescriptionId = '', addedPrescriptionId } = route.params ?? {};
-  const payments = useAppSelector(selectPayments);
-  const today = useAppSelector(selectToday);
+  const store = useAppStore();
   const prescription = useAppSelector(
     state => selectPrescriptionsById(state).get(prescriptionId) ?? selectDefaultPrescription(state),
   );
   // Read once, so that a deleted payment stays on screen during the closing transition.
-  const [editedPayment] = useState(() => payments.find(({ id }) => id === paymentId));
+  const [editedPayment] = useState(() =>
+    selectPayments(store.getState()).find(({ id }) => id === paymentId),
+  );
 
   if (prescription) {
     return (
       <PaymentForm
-        draft={editedPayment ?? createPaymentDraft(prescription, payments, today)}
+        initialPrescription={prescription}
         editedPayment={editedPayment}
         addedPrescriptionId={addedPrescriptionId}
         onAddPrescription={() => navigation.navigate('PrescriptionEditor', { isForPayment: true })}

@@ -1,9 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { Payment } from '../../features/payments/payment';
-import type { PaymentDraft } from '../../features/payments/paymentForm';
 import { selectPharmacies } from '../../features/payments/paymentSuggestions';
 import { deletePayment, restorePayment } from '../../features/payments/paymentThunks';
+import type { Prescription } from '../../features/prescriptions/prescription';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import {
   selectCurrency,
@@ -20,7 +21,7 @@ import { PaymentFormFields } from '../../widgets/payments/PaymentFormFields';
 import { usePaymentForm } from './usePaymentForm';
 
 type PaymentFormProps = {
-  draft: PaymentDraft;
+  initialPrescription: Prescription;
   editedPayment?: Payment;
   /** Becomes the selected prescription whenever it changes. */
   addedPrescriptionId?: string;
@@ -28,7 +29,7 @@ type PaymentFormProps = {
 };
 
 export const PaymentForm = ({
-  draft,
+  initialPrescription,
   editedPayment,
   addedPrescriptionId,
   onAddPrescription,
@@ -37,13 +38,11 @@ export const PaymentForm = ({
   const showToast = useToast();
   const prescriptions = useAppSelector(selectPrescriptions);
   const plans = useAppSelector(selectPlans);
-  const pharmacies = useAppSelector(selectPharmacies);
+  const pharmacies = useAppSelector(selectPharmacies, shallowEqual);
   const today = useAppSelector(selectToday);
   const currency = useAppSelector(selectCurrency);
-  const { control, locale, isSubmitting, applyPrescription, savePayment, close } = usePaymentForm(
-    draft,
-    editedPayment,
-  );
+  const { control, locale, formScreenProps, applyPrescription, savePayment, close } =
+    usePaymentForm(initialPrescription, editedPayment);
 
   const applyAddedPrescription = useEffectEvent(applyPrescription);
   useEffect(() => {
@@ -85,8 +84,8 @@ export const PaymentForm = ({
         )
       }
       secondaryAction={editedPayment ? undefined : addAnotherAction}
+      {...formScreenProps}
       onSubmit={() => savePayment({ shouldAddAnother: false })}
-      isSubmitting={isSubmitting}
     >
       <PaymentFormFields
         control={control}

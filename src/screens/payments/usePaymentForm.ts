@@ -4,13 +4,13 @@ import { Keyboard } from 'react-native';
 import type { Payment } from '../../features/payments/payment';
 import {
   createPaymentFormSchema,
-  type PaymentDraft,
   type PaymentFields,
   toPaymentFormValues,
 } from '../../features/payments/paymentForm';
 import { createPaymentDraft, isDuplicatePayment } from '../../features/payments/paymentSuggestions';
 import { addPayment, updatePayment } from '../../features/payments/paymentThunks';
-import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import type { Prescription } from '../../features/prescriptions/prescription';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../features/store/hooks';
 import {
   selectLocale,
   selectMoneyFormatter,
@@ -27,12 +27,12 @@ import { useToast } from '../../shared/ui/overlay/ToastProvider';
 /** The fields that a new payment repeats from the latest fill of its prescription. */
 const REPEATED_FIELD_NAMES = ['amountCents', 'daysSupply', 'pharmacy', 'savingsCardUsed'] as const;
 
-/** Form state that adds a payment, or updates `editedPayment` if given. */
-export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => {
+/** Form state that adds a payment of `initialPrescription`, or updates `editedPayment` if given. */
+export const usePaymentForm = (initialPrescription: Prescription, editedPayment?: Payment) => {
   const dispatch = useAppDispatch();
   const showDialog = useDialog();
   const showToast = useToast();
-  const payments = useAppSelector(selectPayments);
+  const store = useAppStore();
   const prescriptionsById = useAppSelector(selectPrescriptionsById);
   const money = useAppSelector(selectMoneyFormatter);
   const today = useAppSelector(selectToday);
@@ -41,6 +41,15 @@ export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => 
   const shouldAddAnotherRef = useRef(false);
   // Old receipts can predate a dose or plan change, so each prescription repeats its last entry.
   const [savedFieldsByPrescriptionId] = useState(() => new Map<string, PaymentFields>());
+
+  // A subscription would render the whole form again between saving and closing.
+  const readPayments = () => selectPayments(store.getState());
+  const [defaultValues] = useState(() =>
+    toPaymentFormValues(
+      editedPayment ?? createPaymentDraft(initialPrescription, readPayments(), today),
+      locale,
+    ),
+  );
 
   const describeFill = ({ amountCents, fillDate }: PaymentFields) => ({
     amount: money.formatExact(amountCents),
@@ -54,12 +63,12 @@ export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => 
       confirmLabel: t('payments.editor.duplicate.confirm'),
     })) === 'confirm';
 
-  const { form, submit, isSubmitting, close } = useFormScreen({
+  const { form, formScreenProps, submit, close } = useFormScreen({
     schema: createPaymentFormSchema(locale, today),
-    defaultValues: toPaymentFormValues(draft, locale),
+    defaultValues,
     onSave: async (fields, closeForm) => {
       if (
-        isDuplicatePayment(fields, payments, editedPayment) &&
+        isDuplicatePayment(fields, readPayments(), editedPayment) &&
         !(await confirmDuplicate(fields))
       ) {
         return;
@@ -102,7 +111,7 @@ export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => 
     }
     const values = toPaymentFormValues(
       savedFieldsByPrescriptionId.get(prescriptionId) ??
-        createPaymentDraft(prescription, payments, today),
+        createPaymentDraft(prescription, readPayments(), today),
       locale,
     );
     form.setValue('prescriptionId', prescriptionId, { shouldDirty: true });
@@ -120,5 +129,5 @@ export const usePaymentForm = (draft: PaymentDraft, editedPayment?: Payment) => 
     return submit();
   };
 
-  return { control: form.control, locale, isSubmitting, applyPrescription, savePayment, close };
+  return { control: form.control, locale, formScreenProps, applyPrescription, savePayment, close };
 };

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useStore } from 'react-redux';
 import { buildPlanSnapshotDialog } from '../../features/plans/linkedAppeals';
 import type { Plan } from '../../features/plans/plan';
 import {
@@ -9,14 +8,13 @@ import {
 } from '../../features/plans/planForm';
 import { addPlan, deletePlan, savePlan } from '../../features/plans/planThunks';
 import { buildTypeChangeDialog } from '../../features/plans/planTypeChange';
-import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../features/store/hooks';
 import {
   selectCurrency,
   selectLocale,
   selectPlans,
   selectToday,
 } from '../../features/store/selectors';
-import type { RootState } from '../../features/store/store';
 import { t } from '../../shared/i18n/translate';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';
@@ -29,7 +27,7 @@ import { PlanFormFields } from '../../widgets/plans/PlanFormFields';
 
 export const PlanEditorScreen = ({ navigation, route }: RootScreenProps<'PlanEditor'>) => {
   const { planId, isForPrescription } = route.params ?? {};
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const dispatch = useAppDispatch();
   const showDialog = useDialog();
   const showToast = useToast();
@@ -39,7 +37,7 @@ export const PlanEditorScreen = ({ navigation, route }: RootScreenProps<'PlanEdi
   // Read once, so that the screen keeps its content while it closes after a deletion.
   const [plan] = useState(() => selectPlans(store.getState()).find(({ id }) => id === planId));
 
-  const { form, submit, isSubmitting, close } = useFormScreen({
+  const { form, formScreenProps, close } = useFormScreen({
     schema: createPlanFormSchema(locale),
     defaultValues: buildPlanFormValues(plan, { today, locale }),
     onSave: (fields): Promise<void> =>
@@ -90,8 +88,7 @@ export const PlanEditorScreen = ({ navigation, route }: RootScreenProps<'PlanEdi
   return (
     <FormScreen
       title={plan ? t('plans.editor.editTitle') : t('plans.editor.newTitle')}
-      onSubmit={submit}
-      isSubmitting={isSubmitting}
+      {...formScreenProps}
     >
       <PlanFormFields control={form.control} locale={locale} currency={currency} />
       {plan && (

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useStore } from 'react-redux';
 import { buildDeletionDialog } from '../../features/prescriptions/deletionDialog';
 import { buildDrugSnapshotDialog } from '../../features/prescriptions/linkedAppeals';
 import type { Prescription } from '../../features/prescriptions/prescription';
@@ -14,14 +13,13 @@ import {
   deletePrescription,
   savePrescription,
 } from '../../features/prescriptions/prescriptionThunks';
-import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../features/store/hooks';
 import {
   selectLocale,
   selectPlans,
   selectPrescriptions,
   selectToday,
 } from '../../features/store/selectors';
-import type { RootState } from '../../features/store/store';
 import { formatDateInput } from '../../shared/dateInput';
 import { t } from '../../shared/i18n/translate';
 import type { RootScreenProps } from '../../shared/navigation/routes';
@@ -43,7 +41,7 @@ export const PrescriptionEditorScreen = ({
   route,
 }: RootScreenProps<'PrescriptionEditor'>) => {
   const { prescriptionId, addedPlanId, isForPayment } = route.params ?? {};
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const dispatch = useAppDispatch();
   const showDialog = useDialog();
   const showToast = useToast();
@@ -55,7 +53,7 @@ export const PrescriptionEditorScreen = ({
     selectPrescriptions(store.getState()).find(({ id }) => id === prescriptionId),
   );
 
-  const { form, submit, isSubmitting, close } = useFormScreen({
+  const { form, formScreenProps, submit, close } = useFormScreen({
     schema: createPrescriptionFormSchema(locale),
     defaultValues: buildPrescriptionFormValues(prescription, { plans, today, locale }),
     onSave: async ({ shouldLinkPayments, ...fields }, closeForm) => {
@@ -114,8 +112,7 @@ export const PrescriptionEditorScreen = ({
       title={
         prescription ? t('prescriptions.editor.editTitle') : t('prescriptions.editor.newTitle')
       }
-      onSubmit={submit}
-      isSubmitting={isSubmitting}
+      {...formScreenProps}
     >
       <DrugFields form={form} />
       <FormTextField

@@ -19,7 +19,7 @@ export const LeadDaysScreen = () => {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { reminderLeadDays } = useAppSelector(selectSettings);
-  const { form, submit, isSubmitting } = useFormScreen({
+  const { form, formScreenProps } = useFormScreen({
     schema: leadDaysFormSchema,
     defaultValues: toLeadDaysFormValues(reminderLeadDays),
     onSave: async (settings, close) => {
@@ -29,7 +29,7 @@ export const LeadDaysScreen = () => {
     },
   });
   return (
-    <FormScreen title={t('settings.leadDays.title')} onSubmit={submit} isSubmitting={isSubmitting}>
+    <FormScreen title={t('settings.leadDays.title')} {...formScreenProps}>
       <AppText color="neutral" style={styles.question}>
         {t('settings.leadDays.question')}
       </AppText>

@@ -1,9 +1,9 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { type FieldErrors, FormProvider } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type FieldErrors, FormProvider, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import { useAppSelector } from '../../features/store/hooks';
 import { selectDraftAppeal } from '../../features/wizard/draftThunks';
 import {
   getNextQuestionId,
@@ -12,13 +12,12 @@ import {
   getQuestionStep,
   hasPendingValues,
 } from '../../features/wizard/questions';
-import { confirmQuestion } from '../../features/wizard/questionThunks';
 import { pickValues, type WizardValues } from '../../features/wizard/wizardValues';
 import { t } from '../../shared/i18n/translate';
-import { spacing } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
+import type { FormControl } from '../../shared/ui/form/formControl';
+import { KeyboardScrollBody } from '../../shared/ui/screen/KeyboardScrollBody';
 import { Screen } from '../../shared/ui/screen/Screen';
-import { ScrollBody } from '../../shared/ui/screen/ScrollBody';
 import { useAsyncAction } from '../../shared/ui/useAsyncAction';
 import { NoDenialBanner } from '../../widgets/wizard/NoDenialBanner';
 import { QuestionBody } from '../../widgets/wizard/QuestionBody';
@@ -30,10 +29,19 @@ import { WizardHeader } from './WizardHeader';
 import { useWizardSession } from './wizardSession';
 import type { WizardStackProps } from './wizardStackRoutes';
 
+type QuestionFormProviderProps = {
+  formControl: FormControl<WizardValues>;
+  children: ReactNode;
+};
+
+/** Hosts `useForm`, which renders again after mounting, below the screen's scroll view and footer. */
+const QuestionFormProvider = ({ formControl, children }: QuestionFormProviderProps) => (
+  <FormProvider {...useForm({ formControl })}>{children}</FormProvider>
+);
+
 const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
   const { questionId, isEdit = false, isResumed } = route.params;
   const session = useWizardSession();
-  const dispatch = useAppDispatch();
   const { form, context } = useQuestionForm(questionId, isEdit);
   const [canAutoFocus] = useState(() => navigation.isFocused() && !isResumed);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -55,8 +63,7 @@ const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
   const confirmValues = async (values: WizardValues) => {
     // Prefilled values are stored too, so that a later change of the defaults cannot alter them.
     session.addEdits(pickValues(values, getQuestionFields(questionId)));
-    await session.flushEdits();
-    await dispatch(confirmQuestion(session.openedDraft, questionId));
+    await session.confirmQuestion(questionId);
     if (navigation.isFocused()) {
       Keyboard.dismiss();
       if (isResumed) {
@@ -95,9 +102,8 @@ const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
           fraction={getProgressFraction(questionId)}
         />
       )}
-      <ScrollBody
+      <KeyboardScrollBody
         scrollRef={scrollRef}
-        contentStyle={styles.content}
         footer={
           <Button
             label={t(isEdit ? 'wizard.done' : 'common.actions.continue')}
@@ -107,13 +113,13 @@ const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
         }
       >
         {isResumed && <ResumeBanner />}
-        <FormProvider {...form}>
+        <QuestionFormProvider formControl={form}>
           <QuestionBody questionId={questionId} context={context} canAutoFocus={canAutoFocus} />
-        </FormProvider>
+        </QuestionFormProvider>
         {questionId === 'notice' && !context.appeal && (
           <NoDenialBanner onAddFollowUp={openFollowUpEditor} />
         )}
-      </ScrollBody>
+      </KeyboardScrollBody>
     </Screen>
   );
 };
@@ -132,7 +138,3 @@ export const QuestionScreen = (props: WizardStackProps<'Question'>) => {
   const needsAppeal = params.isEdit || getQuestionStep(params.questionId) > 3;
   return needsAppeal && !hasAppeal ? <DeletedAppealNotice /> : <QuestionForm {...props} />;
 };
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-});

@@ -1,7 +1,6 @@
 import { CommonActions, type NavigationState, useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { type EnclosureId, getEnclosures } from '../../features/letters/enclosures';
 import { findMissingAnswers } from '../../features/letters/missingAnswers';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
@@ -15,6 +14,7 @@ import { buildReviewSections } from '../../features/wizard/reviewSections';
 import { t } from '../../shared/i18n/translate';
 import { radius, spacing } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
+import { Deferred } from '../../shared/ui/Deferred';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { ScrollBody } from '../../shared/ui/screen/ScrollBody';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
@@ -29,6 +29,8 @@ import { ResumeBanner } from './ResumeBanner';
 import { WizardHeader } from './WizardHeader';
 import { useWizardSession } from './wizardSession';
 import type { WizardStackProps } from './wizardStackRoutes';
+
+const FIRST_SCREEN_CARD_COUNT = 2;
 
 /** Replaces the wizard with the letter, directly above the appeal's own screen. */
 const createLetterReset = (appealId: string) => (state: NavigationState) => {
@@ -57,7 +59,7 @@ export const ReviewScreen = ({ route, navigation }: WizardStackProps<'Review'>) 
   const dispatch = useAppDispatch();
   const appeal = useAppSelector(state => selectDraftAppeal(state, openedDraft));
   const [hasTriedGenerating, setHasTriedGenerating] = useState(false);
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = useRef<ScrollView>(null);
 
   const confirmEdits = useCallback(async () => {
     await session.flushEdits();
@@ -102,6 +104,9 @@ export const ReviewScreen = ({ route, navigation }: WizardStackProps<'Review'>) 
     return <DeletedAppealNotice />;
   }
   const missingAnswers = hasTriedGenerating ? findMissingAnswers(appeal) : [];
+  const reviewCards = buildReviewSections(appeal).map(section => (
+    <ReviewCard key={section.title} section={section} onEdit={openQuestion} />
+  ));
   return (
     <Screen>
       <WizardHeader />
@@ -127,16 +132,17 @@ export const ReviewScreen = ({ route, navigation }: WizardStackProps<'Review'>) 
           )}
           <QuestionHeading title={t('wizard.review.title')} purpose={t('wizard.review.purpose')} />
         </View>
-        {buildReviewSections(appeal).map(section => (
-          <ReviewCard key={section.title} section={section} onEdit={openQuestion} />
-        ))}
-        <SectionHeader title={t('wizard.review.enclosures')} />
-        <View style={styles.enclosures}>
-          <EnclosureChecklist
-            enclosures={getEnclosures(appeal)}
-            onToggle={id => toggleEnclosure(appeal.id, id)}
-          />
-        </View>
+        {reviewCards.slice(0, FIRST_SCREEN_CARD_COUNT)}
+        <Deferred>
+          {reviewCards.slice(FIRST_SCREEN_CARD_COUNT)}
+          <SectionHeader title={t('wizard.review.enclosures')} />
+          <View style={styles.enclosures}>
+            <EnclosureChecklist
+              enclosures={getEnclosures(appeal)}
+              onToggle={id => toggleEnclosure(appeal.id, id)}
+            />
+          </View>
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

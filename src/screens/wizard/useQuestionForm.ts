@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
-import { type Resolver, useForm } from 'react-hook-form';
+import { createFormControl, type Resolver } from 'react-hook-form';
 import { getQuestionFields, type QuestionId } from '../../features/wizard/questions';
 import { createQuestionSchema, isQuestionValid } from '../../features/wizard/questionSchemas';
 import { pickValues, type WizardValues } from '../../features/wizard/wizardValues';
@@ -15,7 +15,9 @@ export const useQuestionForm = (questionId: QuestionId, shouldShowErrors: boolea
     const schema = createQuestionSchema(questionId, { ...context, values });
     return standardSchemaResolver(schema, undefined, { raw: true })(values, undefined, options);
   };
-  const form = useForm<WizardValues>({ defaultValues: context.values, resolver });
+  const [form] = useState(
+    () => createFormControl<WizardValues>({ defaultValues: context.values, resolver }).formControl,
+  );
 
   useEffect(() => {
     let reportedValues = context.values;

@@ -1,11 +1,12 @@
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { ChoiceChips } from '../../shared/ui/ChoiceChips';
+import type { FormControl } from '../../shared/ui/form/formControl';
 import type { Option } from '../../shared/ui/option';
 
 type FollowUpFields = { title: string; dueDate: string };
 
 type FieldShortcutsProps = {
-  form: UseFormReturn<FollowUpFields>;
+  form: FormControl<FollowUpFields>;
   name: keyof FollowUpFields;
   label: string;
   options: Option<string>[];

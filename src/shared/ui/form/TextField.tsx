@@ -21,7 +21,7 @@ const nextFieldProps: TextInputProps = {
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 };
 
-// The surrounding ScrollBody scrolls, so a multiline input grows instead of scrolling itself.
+// The surrounding view scrolls, so a multiline input grows instead of scrolling itself.
 const multilineProps: TextInputProps = { scrollEnabled: false, textAlignVertical: 'top' };
 
 export const TextField = memo(

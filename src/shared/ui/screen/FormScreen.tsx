@@ -5,15 +5,17 @@ import { spacing } from '../../theme/metrics';
 import { useIsLargeText } from '../../theme/useTheme';
 import type { Action } from '../action';
 import { Button, type ButtonVariant } from '../Button';
+import { KeyboardScrollBody } from './KeyboardScrollBody';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
-import { ScrollBody } from './ScrollBody';
 
 type FormScreenProps = {
   title: string;
   children: ReactNode;
   onSubmit: () => void;
   isSubmitting: boolean;
+  /** From `useFormScreen`. */
+  formHost?: ReactNode;
   submitLabel?: string;
   submitVariant?: ButtonVariant;
   headerTrailing?: ReactNode;
@@ -26,6 +28,7 @@ export const FormScreen = ({
   children,
   onSubmit,
   isSubmitting,
+  formHost,
   submitLabel = t('common.actions.save'),
   submitVariant,
   headerTrailing,
@@ -48,10 +51,11 @@ export const FormScreen = ({
   return (
     <Screen background="card">
       <ScreenHeader title={title} trailing={headerTrailing} />
-      <ScrollBody contentStyle={styles.content} footer={footer}>
+      <KeyboardScrollBody footer={footer}>
         {children}
         {isLargeText && secondaryButton}
-      </ScrollBody>
+      </KeyboardScrollBody>
+      {formHost}
     </Screen>
   );
 };
@@ -59,5 +63,4 @@ export const FormScreen = ({
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
   submitButton: { flex: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });

@@ -1,74 +1,23 @@
-import { type ReactNode, type RefObject, useCallback, useRef, useState } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useTheme';
-import { RevealContext } from './RevealContext';
+import { ScreenFooter } from './ScreenFooter';
 
-type ScrollBodyProps = {
-  children: ReactNode;
-  /** The screen's primary action, pinned above the safe area and the keyboard. */
-  footer?: ReactNode;
-  contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
-};
+type ScrollBodyProps = { children: ReactNode; footer?: ReactNode; scrollRef?: Ref<ScrollView> };
 
-/** Scrolling content that keeps the focused field visible above the keyboard and the footer. */
-export const ScrollBody = ({ children, footer, contentStyle, scrollRef }: ScrollBodyProps) => {
-  const styles = useStyles();
+/** The scrolling content of a screen without text fields, above an optional pinned `footer`. */
+export const ScrollBody = ({ children, footer, scrollRef }: ScrollBodyProps) => {
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
-  const defaultScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const scrollViewRef = scrollRef ?? defaultScrollRef;
-  const contentOriginRef = useRef<View>(null);
-
-  const revealView = useCallback(
-    (view: View | null) =>
-      contentOriginRef.current?.measureInWindow((_originX, originY) =>
-        view?.measureInWindow((_viewX, viewY) =>
-          scrollViewRef.current?.scrollTo({ y: Math.max(viewY - originY - spacing.lg, 0) }),
-        ),
-      ),
-    [scrollViewRef],
-  );
-
+  const paddingBottom = spacing.xxl + (footer ? 0 : insets.bottom);
   return (
     <>
-      <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        bottomOffset={Math.max(footerHeight - insets.bottom, 0) + spacing.section}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={[
-          styles.content,
-          contentStyle,
-          { paddingBottom: spacing.xxl + (footer ? 0 : insets.bottom) },
-        ]}
-      >
-        <View ref={contentOriginRef} collapsable={false} style={styles.contentOrigin} />
-        <RevealContext value={revealView}>{children}</RevealContext>
-      </KeyboardAwareScrollView>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      <ScrollView ref={scrollRef} contentContainerStyle={[styles.content, { paddingBottom }]}>
+        {children}
+      </ScrollView>
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </>
   );
 };
 
-const useStyles = createThemedStyles(colors => ({
-  content: { flexGrow: 1 },
-  contentOrigin: { position: 'absolute', top: 0 },
-  footer: { gap: spacing.sm, padding: spacing.md, backgroundColor: colors.card },
-}));
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
