@@ -23,7 +23,7 @@ type CardListProps<Item> = {
   layout?: 'joined' | 'divided' | 'separate';
   header?: ReactElement;
   emptyState?: ReactElement;
-  /** The number of rows that fill the first screen. */
+  /** The rows that fill the first screen. Each section adds two, for its header and its end. */
   initialRowCount?: number;
 };
 
