@@ -3,12 +3,10 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
-import { useAppSelector } from '../../features/store/hooks';
-import { selectLocale } from '../../features/store/selectors';
-import { getDateInputPattern } from '../../shared/dateInput';
+import { useMemo, useState } from 'react';
 import type { RootRoutes } from '../../shared/navigation/routes';
 import { useColors } from '../../shared/theme/useTheme';
+import { usePreloadedDatePattern } from '../usePreloadedDatePattern';
 import { useSyncFailureToast } from '../useSyncFailureToast';
 import { RootNavigator } from './RootNavigator';
 import { useReminderNavigation } from './useReminderNavigation';
@@ -18,12 +16,7 @@ export const AppNavigation = () => {
   const [isReady, setIsReady] = useState(false);
   useReminderNavigation(navigationRef, isReady);
   useSyncFailureToast();
-
-  // The first use of `Intl.DateTimeFormat` is slow, and would otherwise delay the first form.
-  const locale = useAppSelector(selectLocale);
-  useEffect(() => {
-    getDateInputPattern(locale);
-  }, [locale]);
+  usePreloadedDatePattern();
 
   const colors = useColors();
   const theme = useMemo(

@@ -12,8 +12,9 @@ const ScreenLayout = ({ children }: ScreenLayoutProps) => {
   const navigation = useNavigation();
   const screenStore = useMemo(() => createScreenStore(store, navigation), [store, navigation]);
   const isFocused = useIsFocused();
-  const isPreloaded = useDeferredValue(true, isFocused);
-  return (isFocused || isPreloaded) && <Provider store={screenStore}>{children}</Provider>;
+  // Starts as `isFocused`, and turns true in a low-priority render that a tap can interrupt.
+  const isFirstPaintDone = useDeferredValue(true, isFocused);
+  return (isFocused || isFirstPaintDone) && <Provider store={screenStore}>{children}</Provider>;
 };
 
 /** A navigator's `screenLayout` is called as a plain function, so it cannot hold hooks itself. */

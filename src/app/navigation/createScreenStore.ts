@@ -1,7 +1,7 @@
 import type { AppStore } from '../../features/store/store';
 
-/** Longer than a screen transition, so that the update cannot drop one of its frames. */
-export const UNFOCUSED_UPDATE_DELAY_MS = 400;
+/** Outlasts a screen transition, which takes 450 ms on Android 13 and later. */
+export const UNFOCUSED_UPDATE_DELAY_MS = 500;
 
 export type ScreenFocus = {
   isFocused(): boolean;

@@ -80,7 +80,7 @@ const AppealDetail = ({ appeal }: AppealDetailProps) => {
           <Button
             label={t(`appeals.nextSteps.${actions.nextStep}.action`)}
             onPress={actions.startNextStep}
-            isBusy={actions.isSharing}
+            isBusy={actions.isShareSlow}
           />
         }
       >

@@ -113,7 +113,7 @@ export const AppealsScreen = () => {
         renderRow={appeal => (
           <AppealRow appeal={appeal} today={today} onPress={openAppeal} hasDate />
         )}
-        initialRowCount={8}
+        initialCellCount={8}
         header={
           hasAppeals && hasUnfinishedWizard ? (
             <Banner

@@ -24,7 +24,7 @@ export const useAppealActions = (appeal: Appeal, openStatusSheet: () => void) =>
   const [lastMove] = useAppSelector(state => selectEffectiveMoves(state, appealId)).slice(-1);
   const { changeStatus, confirmWithdrawal, confirmUndo, confirmDeletion } =
     useAppealCommands(appeal);
-  const [startShare, isSharing] = useAsyncAction(
+  const [startShare, isShareSlow] = useAsyncAction(
     (shareThunk: AppThunk) => dispatch(shareThunk),
     t('appeals.detail.shareFailed'),
   );
@@ -66,7 +66,7 @@ export const useAppealActions = (appeal: Appeal, openStatusSheet: () => void) =>
 
   return {
     nextStep,
-    isSharing,
+    isShareSlow,
     startNextStep: stepHandlers[nextStep],
     startMove: (target: MoveTarget) => moveHandlers[target](),
     openStatusSheet,

@@ -68,7 +68,7 @@ export const DeadlinesScreen = ({ navigation }: RootScreenProps<'Deadlines'>) =>
           getKey={item => item.key}
           renderRow={renderItem}
           layout="separate"
-          initialRowCount={6}
+          initialCellCount={6}
           header={<ReminderBanner style={styles.banner} />}
           emptyState={
             <EmptyState

@@ -33,7 +33,7 @@ export const StoredLetter = ({ letterVersion }: StoredLetterProps) => {
   const isOutdated = useAppSelector(
     state => isCurrent && selectIsCurrentVersionOutdated(state, appealId),
   );
-  const [shareVersion, isExporting] = useShareLetterVersion();
+  const [shareVersion, isExportSlow] = useShareLetterVersion();
   const { loadState, reloadValue } = useLoadOnFocus(
     useCallback(() => dispatch(loadLetterVersionBody(id)), [id, dispatch]),
   );
@@ -74,7 +74,7 @@ export const StoredLetter = ({ letterVersion }: StoredLetterProps) => {
             <LetterCaption text={describeLetterVersion(letterVersion)} />
             <LetterPaper body={loadState.value} />
           </LetterScrollView>
-          <LetterFooter onExport={() => shareVersion(id)} isExporting={isExporting} />
+          <LetterFooter onExport={() => shareVersion(id)} isExportSlow={isExportSlow} />
         </>
       ) : (
         <LetterPlaceholder hasFailed={loadState.status === 'failed'} onRetry={reloadValue} />

@@ -38,7 +38,7 @@ export const useSaveLetter = (appealId: string, editing: ReturnType<typeof useLe
   return {
     onSave: () => submitLetter('save'),
     onExport: () => submitLetter('export'),
-    isSaving: isSlow && lastIntent === 'save',
-    isExporting: isSlow && lastIntent === 'export',
+    isSaveSlow: isSlow && lastIntent === 'save',
+    isExportSlow: isSlow && lastIntent === 'export',
   };
 };

@@ -49,7 +49,7 @@ export const CostsByMonth = memo(({ onExport }: CostsByMonthProps) => {
       getKey={({ month }) => month}
       renderRow={spending => <MonthRow {...spending} />}
       emptyState={<PaymentsEmptyState />}
-      initialRowCount={8}
+      initialCellCount={8}
     />
   );
 });

@@ -71,7 +71,7 @@ export const CostsByPrescription = memo(({ onExport }: CostsByPrescriptionProps)
       getKey={({ prescription }) => prescription.id}
       renderRow={row => <SpendingRow {...row} />}
       emptyState={<PaymentsEmptyState period={hasOtherYears ? String(year) : undefined} />}
-      initialRowCount={5}
+      initialCellCount={5}
     />
   );
 });

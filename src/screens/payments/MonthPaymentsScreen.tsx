@@ -46,7 +46,7 @@ export const MonthPaymentsScreen = ({ route }: RootScreenProps<'MonthPayments'>)
           />
         )}
         emptyState={<PaymentsEmptyState period={monthLabel} />}
-        initialRowCount={7}
+        initialCellCount={7}
       />
     </Screen>
   );

@@ -69,7 +69,7 @@ export const PrescriptionCostsScreen = ({
           <PaymentRow payment={payment} drugName={prescription?.drugName ?? ''} money={money} />
         )}
         emptyState={<PaymentsEmptyState prescriptionId={prescriptionId} />}
-        initialRowCount={6}
+        initialCellCount={6}
       />
     </Screen>
   );

@@ -67,6 +67,8 @@ export const usePaymentForm = (initialPrescription: Prescription, editedPayment?
     schema: createPaymentFormSchema(locale, today),
     defaultValues,
     onSave: async (fields, closeForm) => {
+      // Read first, because an ignored press of the other button during the write changes the ref.
+      const shouldAddAnother = shouldAddAnotherRef.current;
       if (
         isDuplicatePayment(fields, readPayments(), editedPayment) &&
         !(await confirmDuplicate(fields))
@@ -74,7 +76,7 @@ export const usePaymentForm = (initialPrescription: Prescription, editedPayment?
         return;
       }
       await dispatch(editedPayment ? updatePayment(editedPayment.id, fields) : addPayment(fields));
-      if (shouldAddAnotherRef.current) {
+      if (shouldAddAnother) {
         startNextPayment(fields);
       } else {
         showToast({ message: t('payments.editor.saved') });

@@ -25,7 +25,7 @@ export const PlansScreen = ({ navigation }: RootScreenProps<'Plans'>) => {
       />
       <CardList
         layout="separate"
-        initialRowCount={4}
+        initialCellCount={4}
         sections={[{ key: 'plans', data: plans }]}
         getKey={plan => plan.id}
         renderRow={plan => (

@@ -43,7 +43,7 @@ export const PrescriptionsScreen = () => {
       />
       <CardList
         layout="separate"
-        initialRowCount={5}
+        initialCellCount={5}
         sections={[
           { key: 'active', title: t('prescriptions.active'), data: active },
           { key: 'ended', title: t('prescriptions.ended'), data: ended },

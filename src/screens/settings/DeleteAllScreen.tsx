@@ -40,7 +40,7 @@ export const DeleteAllScreen = ({ onBackUp, onDeleted }: DeleteAllScreenProps) =
     );
     onDeleted?.();
   };
-  const [submit, isSubmitting] = useAsyncAction(
+  const [submit, isSubmitSlow] = useAsyncAction(
     () => handleSubmit(deleteData)(),
     t('settings.deleteAll.failed'),
   );
@@ -51,7 +51,8 @@ export const DeleteAllScreen = ({ onBackUp, onDeleted }: DeleteAllScreenProps) =
       submitLabel={t('settings.deleteAll.submit')}
       submitVariant="destructive"
       onSubmit={submit}
-      isSubmitting={isSubmitting}
+      isSubmitSlow={isSubmitSlow}
+      formHost={null}
     >
       <Banner
         icon={TriangleAlert}

@@ -6,12 +6,12 @@ import { DisclaimerPage } from '../../widgets/settings/DisclaimerPage';
 
 export const WelcomeScreen = () => {
   const dispatch = useAppDispatch();
-  const [submitAcceptance, isAccepting] = useAsyncAction(() => dispatch(acceptDisclaimer()));
+  const [submitAcceptance, isAcceptSlow] = useAsyncAction(() => dispatch(acceptDisclaimer()));
   return (
     <DisclaimerPage
       title={t('settings.disclaimer.title')}
       onAccept={submitAcceptance}
-      isAccepting={isAccepting}
+      isAcceptSlow={isAcceptSlow}
     />
   );
 };

@@ -80,7 +80,7 @@ const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
     }
   };
 
-  const [submit, isSubmitting] = useAsyncAction(async () => {
+  const [submit, isSubmitSlow] = useAsyncAction(async () => {
     // The screen stays tappable during the transition to the next one.
     if (navigation.isFocused()) {
       await form.handleSubmit(confirmValues, revealChoiceError)();
@@ -108,7 +108,7 @@ const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
           <Button
             label={t(isEdit ? 'wizard.done' : 'common.actions.continue')}
             onPress={submit}
-            isBusy={isSubmitting}
+            isBusy={isSubmitSlow}
           />
         }
       >

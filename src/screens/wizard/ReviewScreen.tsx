@@ -83,7 +83,7 @@ export const ReviewScreen = ({ route, navigation }: WizardStackProps<'Review'>) 
     dispatch(toggleEnclosureAnswer(appealId, id)),
   );
 
-  const [generateLetter, isGenerating] = useAsyncAction(async () => {
+  const [generateLetter, isGenerationSlow] = useAsyncAction(async () => {
     const invalidQuestionId = await confirmEdits();
     const confirmedAppeal = session.readContext().appeal;
     if (!confirmedAppeal || !navigation.isFocused()) {
@@ -117,7 +117,7 @@ export const ReviewScreen = ({ route, navigation }: WizardStackProps<'Review'>) 
           <Button
             label={t('wizard.review.generate')}
             onPress={generateLetter}
-            isBusy={isGenerating}
+            isBusy={isGenerationSlow}
           />
         }
       >

@@ -45,5 +45,5 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** Looks a key without options up only once, because the language never changes at run time. */
+/** Caches the results of calls without options. The language never changes at run time. */
 export const t: typeof i18n.t = weakMapMemoize(i18n.t);

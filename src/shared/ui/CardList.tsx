@@ -23,8 +23,8 @@ type CardListProps<Item> = {
   layout?: 'joined' | 'divided' | 'separate';
   header?: ReactElement;
   emptyState?: ReactElement;
-  /** The rows that fill the first screen. Each section adds two, for its header and its end. */
-  initialRowCount?: number;
+  /** The cell count of the first screen. Count each section's header and empty footer as cells. */
+  initialCellCount?: number;
 };
 
 /** A virtualized list drawn as cards. */
@@ -35,7 +35,7 @@ export const CardList = <Item,>({
   layout = 'joined',
   header,
   emptyState,
-  initialRowCount = 10,
+  initialCellCount = 10,
 }: CardListProps<Item>) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -67,7 +67,7 @@ export const CardList = <Item,>({
       ListEmptyComponent={emptyState}
       contentContainerStyle={[styles.content, { paddingBottom: spacing.xxl + insets.bottom }]}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={initialRowCount}
+      initialNumToRender={initialCellCount}
       // Small batches keep a tap from waiting behind rows that are still off screen.
       maxToRenderPerBatch={4}
       updateCellsBatchingPeriod={30}

@@ -6,8 +6,8 @@ import { useToast } from './overlay/ToastProvider';
 
 /**
  * Wraps an asynchronous user action. A call is ignored while an earlier one is pending, and a
- * rejection shows `failureMessage` as an error toast. `isSlow` turns true after 300 ms, so a quick
- * action causes no render and shows no progress indicator.
+ * rejection shows `failureMessage` as an error toast. `isSlow` turns true after `PROGRESS_DELAY_MS`,
+ * so a quick action causes no render and shows no progress indicator.
  */
 export const useAsyncAction = <Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => Promise<unknown>,

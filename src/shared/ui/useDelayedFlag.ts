@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { PROGRESS_DELAY_MS } from '../theme/metrics';
 
-/** True once `flag` has stayed true for 300 ms, so that short waits show no progress indicator. */
+/** True once `flag` has stayed true for `PROGRESS_DELAY_MS`. */
 export const useDelayedFlag = (flag: boolean): boolean => {
   const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {

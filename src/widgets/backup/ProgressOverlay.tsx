@@ -17,7 +17,7 @@ const delayedFadeIn = {
 
 type ProgressOverlayProps = { label: string };
 
-/** Blocks touches and Android's Back at once, and becomes visible after 300 ms. */
+/** Blocks touches and Android's Back at once, and becomes visible after `PROGRESS_DELAY_MS`. */
 export const ProgressOverlay = ({ label }: ProgressOverlayProps) => {
   const styles = useStyles();
   const colors = useColors();

@@ -10,19 +10,19 @@ import { EqualRow } from '../../shared/ui/EqualRow';
 
 type LetterFooterProps = {
   onExport: () => void;
-  isExporting: boolean;
+  isExportSlow: boolean;
   /** Omit for a stored version. */
   onSave?: () => void;
-  isSaving?: boolean;
+  isSaveSlow?: boolean;
   /** Leaves more of the space above the keyboard to the editor. */
   isEditing?: boolean;
 };
 
 export const LetterFooter = ({
   onExport,
-  isExporting,
+  isExportSlow,
   onSave,
-  isSaving,
+  isSaveSlow,
   isEditing,
 }: LetterFooterProps) => {
   const styles = useStyles();
@@ -44,7 +44,7 @@ export const LetterFooter = ({
             label={t('letters.actions.saveVersion')}
             variant="tinted"
             onPress={onSave}
-            isBusy={isSaving}
+            isBusy={isSaveSlow}
           />
         )}
         {isExportVisible && (
@@ -52,7 +52,7 @@ export const LetterFooter = ({
             label={t('letters.actions.exportPdf')}
             icon={Share}
             onPress={onExport}
-            isBusy={isExporting}
+            isBusy={isExportSlow}
           />
         )}
       </EqualRow>

@@ -16,11 +16,11 @@ import { WelcomeBackdrop } from './WelcomeBackdrop';
 type DisclaimerPageProps = {
   title: string;
   onAccept: () => void;
-  isAccepting?: boolean;
+  isAcceptSlow?: boolean;
   onBack?: () => void;
 };
 
-export const DisclaimerPage = ({ title, onAccept, isAccepting, onBack }: DisclaimerPageProps) => {
+export const DisclaimerPage = ({ title, onAccept, isAcceptSlow, onBack }: DisclaimerPageProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const logoSize = useIsShortWindow() ? 48 : 88;
@@ -66,7 +66,11 @@ export const DisclaimerPage = ({ title, onAccept, isAccepting, onBack }: Disclai
       </ScrollView>
       <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
         <View style={styles.footerColumn}>
-          <Button label={t('settings.disclaimer.accept')} onPress={onAccept} isBusy={isAccepting} />
+          <Button
+            label={t('settings.disclaimer.accept')}
+            onPress={onAccept}
+            isBusy={isAcceptSlow}
+          />
         </View>
       </View>
     </View>

@@ -5,6 +5,7 @@ import { createFormControl, type DefaultValues, type FieldValues } from 'react-h
 import type * as v from 'valibot';
 import { useIsDialogOpen } from '../overlay/DialogProvider';
 import { useAsyncAction } from '../useAsyncAction';
+import { useDelayedFlag } from '../useDelayedFlag';
 import { FormHost } from './FormHost';
 
 type FormScreenOptions<Values extends FieldValues, Output> = {
@@ -48,8 +49,8 @@ export const useFormScreen = <Values extends FieldValues, Output>({
 
   const formScreenProps = {
     onSubmit: submit,
-    // While `onSave` awaits a dialog, the form is waiting for the user and shows no spinner.
-    isSubmitting: isSlow && !isDialogOpen,
+    // Time spent in a dialog of `onSave` is the user's, so the delay starts again when it closes.
+    isSubmitSlow: useDelayedFlag(isSlow && !isDialogOpen),
     formHost: <FormHost formControl={form} resolver={resolver} isClosedRef={isClosedRef} />,
   };
 

@@ -13,9 +13,9 @@ type FormScreenProps = {
   title: string;
   children: ReactNode;
   onSubmit: () => void;
-  isSubmitting: boolean;
-  /** From `useFormScreen`. */
-  formHost?: ReactNode;
+  isSubmitSlow: boolean;
+  /** From `useFormScreen`. Null for a form that may be left without the discard question. */
+  formHost: ReactNode;
   submitLabel?: string;
   submitVariant?: ButtonVariant;
   headerTrailing?: ReactNode;
@@ -27,7 +27,7 @@ export const FormScreen = ({
   title,
   children,
   onSubmit,
-  isSubmitting,
+  isSubmitSlow,
   formHost,
   submitLabel = t('common.actions.save'),
   submitVariant,
@@ -43,7 +43,7 @@ export const FormScreen = ({
         label={submitLabel}
         variant={submitVariant}
         onPress={onSubmit}
-        isBusy={isSubmitting}
+        isBusy={isSubmitSlow}
         style={styles.submitButton}
       />
     </View>
