@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { AppDispatch, AppThunk } from '../store/store';
 import { applyEdits, saveDraft, selectWizardContext } from './draftThunks';
 import type { QuestionId } from './questions';
@@ -14,7 +15,7 @@ export type DraftWriter = {
   /** Stores the buffer, and `questionId` if given. A rejection keeps the buffer. */
   flushEdits(questionId?: string): Promise<void>;
   /** Stores the buffer and confirms `questionId` in one write. A rejection keeps the buffer. */
-  confirmQuestion(questionId: QuestionId): Promise<void>;
+  confirmAnswer(questionId: QuestionId): Promise<void>;
   /** Includes the buffered edits. */
   readContext(): WizardContext;
 };
@@ -27,22 +28,26 @@ export const createDraftWriter = (
   let bufferedEdits: Partial<WizardValues> = {};
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const writeBuffer = async (createWrite: (edits: Partial<WizardValues>) => AppThunk) => {
-    clearTimeout(autosaveTimer);
-    const flushedEdits = bufferedEdits;
-    await dispatch(createWrite(flushedEdits));
-    // Edits that arrived during the write replaced the object, and have their own timer.
-    if (bufferedEdits === flushedEdits) {
-      bufferedEdits = {};
-    }
-  };
+  // An overlapping write would store the same edits again, and so undo their confirmation.
+  const enqueueWrite = pLimit(1);
+
+  const writeBuffer = (createWrite: (edits: Partial<WizardValues>) => AppThunk) =>
+    enqueueWrite(async () => {
+      clearTimeout(autosaveTimer);
+      const flushedEdits = bufferedEdits;
+      await dispatch(createWrite(flushedEdits));
+      // Edits that arrived during the write replaced the object, and have their own timer.
+      if (bufferedEdits === flushedEdits) {
+        bufferedEdits = {};
+      }
+    });
 
   const flushEdits = (questionId?: string) =>
     writeBuffer(edits => saveDraft(openedDraft, edits, questionId));
 
   return {
     flushEdits,
-    confirmQuestion: questionId =>
+    confirmAnswer: questionId =>
       writeBuffer(edits => confirmQuestion(openedDraft, questionId, edits)),
     addEdits: edits => {
       bufferedEdits = { ...bufferedEdits, ...edits };

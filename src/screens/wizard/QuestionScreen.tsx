@@ -63,7 +63,7 @@ const QuestionForm = ({ route, navigation }: WizardStackProps<'Question'>) => {
   const confirmValues = async (values: WizardValues) => {
     // Prefilled values are stored too, so that a later change of the defaults cannot alter them.
     session.addEdits(pickValues(values, getQuestionFields(questionId)));
-    await session.confirmQuestion(questionId);
+    await session.confirmAnswer(questionId);
     if (navigation.isFocused()) {
       Keyboard.dismiss();
       if (isResumed) {
