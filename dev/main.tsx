@@ -4,12 +4,12 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../src/app/App';
 import { createPreviewServices } from './preview/createPreviewServices';
+import { InsetMarkers } from './preview/InsetMarkers';
 import { readPreviewOptions, removeScenarioParameter } from './preview/previewOptions';
+import { PreviewShell } from './preview/PreviewShell';
 import { simulateFontScale } from './preview/simulateFontScale';
-import { StatusBarMock } from './preview/StatusBarMock';
-import { Workbench } from './preview/Workbench';
 
-const MIN_WORKBENCH_WIDTH = 900;
+const MIN_SHELL_WIDTH = 900;
 
 // Detaches inactive tabs, which phones do by default. A browser would paint them under the active one.
 enableScreens();
@@ -17,8 +17,8 @@ enableScreens();
 const options = readPreviewOptions();
 const root = createRoot(document.getElementById('root') as HTMLElement);
 
-if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
-  root.render(<Workbench initialQuery={location.search} />);
+if (window.innerWidth >= MIN_SHELL_WIDTH) {
+  root.render(<PreviewShell initialQuery={location.search} />);
 } else {
   const services = await createPreviewServices(options);
   window.previewServices = services;
@@ -28,7 +28,7 @@ if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
   root.render(
     <>
       <App services={services} />
-      {options.hasInsets && <StatusBarMock />}
+      {options.hasInsets && <InsetMarkers />}
     </>,
   );
 }

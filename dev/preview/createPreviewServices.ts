@@ -19,6 +19,7 @@ declare global {
   }
 }
 
+/** Affects only the next query, so that a retry succeeds. */
 const injectQueryFault = (database: Database, fault: string) => {
   const { query } = database;
   database.query = () => {

@@ -51,7 +51,7 @@ body {
   background: #8684a8;
 }
 
-.workbench {
+.preview-shell {
   display: flex;
   flex: 1;
   min-height: 0;
@@ -61,41 +61,41 @@ body {
   color: #1d1a49;
   background: #dcdaea;
 }
-.workbench iframe {
+.preview-shell iframe {
   width: 390px;
   height: min(844px, 100vh - 48px);
   border: 10px solid #14122e;
   border-radius: 54px;
 }
-.workbench aside {
+.preview-shell aside {
   width: 320px;
   height: min(844px, 100vh - 48px);
   overflow-y: auto;
 }
-.workbench h2 {
+.preview-shell h2 {
   margin: 24px 0 4px;
   font-size: 14px;
 }
-.workbench p {
+.preview-shell p {
   margin: 0 0 12px;
   color: #55527a;
 }
-.workbench label {
+.preview-shell label {
   display: flex;
   align-items: center;
   accent-color: #1068b5;
   gap: 8px;
   padding: 4px 0;
 }
-.workbench .buttons {
+.preview-shell .buttons {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
 }
-.workbench .buttons button {
+.preview-shell .buttons button {
   text-transform: capitalize;
 }
-.workbench button,
+.preview-shell button,
 .share button {
   padding: 10px 16px;
   border: 0;
@@ -105,10 +105,10 @@ body {
   background: #f7f6fb;
   cursor: pointer;
 }
-.workbench button:hover {
+.preview-shell button:hover {
   background: #deecfb;
 }
-.workbench .reminder {
+.preview-shell .reminder {
   display: grid;
   width: 100%;
   margin-bottom: 8px;

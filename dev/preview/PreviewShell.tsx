@@ -4,10 +4,10 @@ import { SCENARIO_NAMES } from '../scenarios/buildScenario';
 
 const POLL_INTERVAL_MS = 500;
 
-type WorkbenchProps = { initialQuery: string };
+type PreviewShellProps = { initialQuery: string };
 
 /** The wide-window layout: the app in a phone frame, beside the toolbar. */
-export const Workbench = ({ initialQuery }: WorkbenchProps) => {
+export const PreviewShell = ({ initialQuery }: PreviewShellProps) => {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [frame, setFrame] = useState({
     loadCount: 0,
@@ -45,7 +45,7 @@ export const Workbench = ({ initialQuery }: WorkbenchProps) => {
   );
 
   return (
-    <main className="workbench">
+    <main className="preview-shell">
       <iframe
         key={frame.loadCount}
         ref={frameRef}
