@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import type { AppDispatch, AppThunk } from '../store/store';
 import { applyEdits, saveDraft, selectWizardContext } from './draftThunks';
 import type { QuestionId } from './questions';
@@ -27,28 +26,37 @@ export const createDraftWriter = (
 ): DraftWriter => {
   let bufferedEdits: Partial<WizardValues> = {};
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
+  let pendingConfirmation: Promise<void> | null = null;
 
-  // An overlapping write would store the same edits again, and so undo their confirmation.
-  const enqueueWrite = pLimit(1);
+  const writeBuffer = async (createWrite: (edits: Partial<WizardValues>) => AppThunk) => {
+    clearTimeout(autosaveTimer);
+    const flushedEdits = bufferedEdits;
+    await dispatch(createWrite(flushedEdits));
+    // Edits that arrived during the write replaced the object, and have their own timer.
+    if (bufferedEdits === flushedEdits) {
+      bufferedEdits = {};
+    }
+  };
 
-  const writeBuffer = (createWrite: (edits: Partial<WizardValues>) => AppThunk) =>
-    enqueueWrite(async () => {
-      clearTimeout(autosaveTimer);
-      const flushedEdits = bufferedEdits;
-      await dispatch(createWrite(flushedEdits));
-      // Edits that arrived during the write replaced the object, and have their own timer.
-      if (bufferedEdits === flushedEdits) {
-        bufferedEdits = {};
-      }
+  const flushEdits = async (questionId?: string) => {
+    if (pendingConfirmation) {
+      // The buffer still holds the edits being confirmed. Storing them again would mark them pending.
+      await pendingConfirmation.catch(() => undefined);
+    }
+    await writeBuffer(edits => saveDraft(openedDraft, edits, questionId));
+  };
+
+  const confirmAnswer = (questionId: QuestionId) => {
+    const write = writeBuffer(edits => confirmQuestion(openedDraft, questionId, edits));
+    pendingConfirmation = write.finally(() => {
+      pendingConfirmation = null;
     });
-
-  const flushEdits = (questionId?: string) =>
-    writeBuffer(edits => saveDraft(openedDraft, edits, questionId));
+    return pendingConfirmation;
+  };
 
   return {
     flushEdits,
-    confirmAnswer: questionId =>
-      writeBuffer(edits => confirmQuestion(openedDraft, questionId, edits)),
+    confirmAnswer,
     addEdits: edits => {
       bufferedEdits = { ...bufferedEdits, ...edits };
       clearTimeout(autosaveTimer);
