@@ -43,7 +43,7 @@ export const PrescriptionsScreen = () => {
       />
       <CardList
         layout="separate"
-        initialCellCount={5}
+        initialCellCount={6}
         sections={[
           { key: 'active', title: t('prescriptions.active'), data: active },
           { key: 'ended', title: t('prescriptions.ended'), data: ended },
